@@ -1,0 +1,155 @@
+import type {
+  Change,
+  Credentials,
+  Currency,
+  Day,
+  DayRange,
+  DualAmount,
+  RateBook,
+  Snapshot,
+  Stored,
+  Totals,
+  TransactionType,
+} from '@expat/core';
+
+/** Whose data this device holds. */
+export interface Account {
+  userId: string;
+  email: string | null;
+  serverUrl: string;
+}
+
+/** Why sync has stopped until the user, or an update, does something. Nothing on the device is lost. */
+export type SyncBlock = 'signed-out' | 'app-too-old' | 'server-too-old' | 'server-replaced';
+
+/** Replaced as a whole when any part changes, so that it can be compared by identity. */
+export interface ClientState {
+  account: Account | null;
+  /** False on a new device until the server has said what the account holds. */
+  hasFirstPage: boolean;
+  /** While the first load runs, only transactions dated after this day are all here. */
+  completeAfter: Day | null;
+  /** Whether the last attempt reached the server. Null before the first one ends. */
+  online: boolean | null;
+  syncing: boolean;
+  blocked: SyncBlock | null;
+  lastSyncedAtMs: number | null;
+  /** Records with changes that the server has yet to accept, refused ones aside. */
+  pendingCount: number;
+  refusedCount: number;
+  /** The last day on which the server confirmed that this device holds its newest rates. */
+  ratesConfirmedOn: Day | null;
+}
+
+/** What a listener should read again. */
+export type Topic = 'state' | 'records' | 'rates';
+
+export type SyncMark = { status: 'synced' } | { status: 'pending' } | { status: 'refused'; reason: string };
+
+export type TransactionView = Stored<'transaction'> & {
+  /** In today's local currency and in USD. Never negative: the type gives the direction. */
+  shown: DualAmount;
+  sync: SyncMark;
+};
+
+export type CategoryView = Stored<'category'> & { sync: SyncMark };
+
+export interface TransactionFilter {
+  /** All days if absent. */
+  days?: DayRange;
+  type?: TransactionType;
+  categoryId?: string;
+  /** Found anywhere in the merchant or the note, compared by `searchKey`. */
+  search?: string;
+}
+
+export interface Summary {
+  count: number;
+  totals: Totals;
+}
+
+/** A merchant with what its latest transaction had. */
+export interface KnownMerchant {
+  name: string;
+  categoryId: string | null;
+  currency: Currency;
+}
+
+export interface Refusal {
+  kind: Change['kind'];
+  id: string;
+  reason: string;
+}
+
+/** New pricing on offer for rows that were saved with old rates. */
+export interface RepricingOffer {
+  rows: { transaction: TransactionView; after: DualAmount }[];
+  changes: Change[];
+}
+
+/** Reads from the device alone. They all work offline. */
+export interface Queries {
+  profile(): Promise<Stored<'profile'> | null>;
+  /** All of them, archived too, ordered by `compareCategories`. */
+  categories(): Promise<CategoryView[]>;
+  transaction(id: string): Promise<TransactionView | null>;
+  /** Newest first: by date, then by when they were entered. */
+  transactions(filter: TransactionFilter, limit: number): Promise<TransactionView[]>;
+  summary(filter: TransactionFilter): Promise<Summary>;
+  /** Totals for each day that has a match. */
+  dailyTotals(filter: TransactionFilter): Promise<{ date: Day; totals: Totals }[]>;
+  /** Spending less refunds in each category that has any, largest first. */
+  spendingByCategory(days: DayRange): Promise<{ categoryId: string; spent: DualAmount }[]>;
+  /** The first and last dates of any transaction, or null if there is none. */
+  dateSpan(): Promise<DayRange | null>;
+  /**
+   * Merchants used with this type; expenses and refunds share theirs. With no text, the most recently used.
+   * With text, those that contain it, with the ones that start with it first.
+   */
+  merchants(type: TransactionType, text: string, limit: number): Promise<KnownMerchant[]>;
+  /** The latest snapshot on or before a day that quotes the currency, without loading the whole book. */
+  latestSnapshot(currency: Currency, day: Day): Promise<Snapshot | null>;
+  /** Kept in memory until rates change. */
+  rateBook(): Promise<RateBook>;
+  /** Null if there is nothing to offer, or if the user declined and no rates have arrived since. */
+  repricingOffer(): Promise<RepricingOffer | null>;
+  refusals(): Promise<Refusal[]>;
+}
+
+export type SignInMethod =
+  | ({ type: 'sign-in' | 'sign-up' } & Credentials)
+  | { type: 'apple'; /** Shows Apple's sheet. */ requestIdentityToken(nonce: string): Promise<string> };
+
+/** Failures are thrown as `ClientError`, whose message is fit to show. */
+export interface Client {
+  state(): ClientState;
+  subscribe(listener: (topic: Topic) => void): () => void;
+  queries: Queries;
+  today(): Day;
+
+  /**
+   * Checks the changes, then stores their rows and queues them in one SQLite transaction. It never waits for
+   * the network. Changing a refused record is how it is fixed: the refused changes are sent again with it.
+   */
+  commit(changes: readonly Change[]): Promise<void>;
+  /** Gives up a record's refused changes, and shows it as the server has it. */
+  discardRefused(record: Pick<Refusal, 'kind' | 'id'>): Promise<void>;
+  declineRepricing(): Promise<void>;
+
+  /** One round of push and pull. It resolves either way, and leaves the outcome in `state()`. */
+  sync(): Promise<void>;
+  /** Asks the server for newer rates now, and gives how many snapshots arrived. */
+  refreshRates(): Promise<number>;
+  /** Syncs in the background until the returned function is called: after commits, now and then, with backoff. */
+  startSyncing(): () => void;
+  /** Call when the network comes or goes, and when the app returns to the foreground. Skips any backoff. */
+  networkChanged(isConnected: boolean): void;
+
+  authMethods(serverUrl: string): Promise<{ apple: boolean }>;
+  /** Fails with `other_account`, changing nothing, if this device holds someone else's data. */
+  signIn(serverUrl: string, method: SignInMethod): Promise<void>;
+  /** Wipes the device, online or not. */
+  signOut(): Promise<void>;
+  /** Needs the server, then wipes the device. */
+  deleteAccount(): Promise<void>;
+}

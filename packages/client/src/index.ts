@@ -1,0 +1,3 @@
+export type * from './client-api';
+export * from './client-error';
+export type * from './ports';

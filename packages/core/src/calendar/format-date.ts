@@ -1,0 +1,31 @@
+import { daysBetween, onCalendar, type Day } from './day';
+import type { Month } from './month';
+
+const NEARBY_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+/** `Mar 7, 2027`. */
+export function formatDay(day: Day): string {
+  return onCalendar(day).format('MMM D, YYYY');
+}
+
+/** `Mar 7`, with the year when it isn't this one. */
+export function formatShortDay(day: Day, today: Day): string {
+  return day.slice(0, 4) === today.slice(0, 4) ? onCalendar(day).format('MMM D') : formatDay(day);
+}
+
+/** `Today`, `Yesterday`, or `Sun, Mar 7`. */
+export function formatRelativeDay(day: Day, today: Day): string {
+  return (
+    NEARBY_DAYS[daysBetween(today, day)] ?? `${onCalendar(day).format('ddd')}, ${formatShortDay(day, today)}`
+  );
+}
+
+/** `March 2027`. */
+export function formatMonth(month: Month): string {
+  return onCalendar(month).format('MMMM YYYY');
+}
+
+/** `March`. */
+export function formatMonthName(month: Month): string {
+  return onCalendar(month).format('MMMM');
+}

@@ -1,0 +1,123 @@
+import { DaySchema, isDay, type Day } from '../calendar/day';
+import { formatDay } from '../calendar/format-date';
+import type { Currency } from '../money/currency';
+import { amountText } from '../money/format-money';
+import { parseAmount } from '../money/parse-amount';
+import { enteredAmount, price, RATES_UNAVAILABLE, type Priced } from '../rates/pricing';
+import type { RateBook } from '../rates/rate-book';
+import type { Stored } from '../records/kinds';
+import {
+  classificationProblem,
+  dateProblem,
+  MerchantSchema,
+  NoteSchema,
+  type Classification,
+} from '../records/transaction';
+import { fail, ok, type Result } from '../result';
+import { createChange, editChanges, type Change } from '../sync/change';
+import { tidyLine, tidyParagraph } from '../text/user-text';
+import { hasErrors, messageFor, type FormErrors } from './form-errors';
+
+/** The editor's fields, as typed. */
+export interface TransactionDraft extends Classification {
+  amount: string;
+  currency: Currency;
+  date: string;
+  merchant: string;
+  note: string;
+}
+
+export interface TransactionFormContext {
+  book: RateBook;
+  localCurrency: Currency;
+  today: Day;
+  /** The row as it was when the editor opened, unless this is a new one. */
+  original?: Stored<'transaction'>;
+}
+
+export function blankTransactionDraft(currency: Currency, today: Day): TransactionDraft {
+  return {
+    type: 'expense',
+    categoryId: null,
+    savingsSource: null,
+    amount: '',
+    currency,
+    date: today,
+    merchant: '',
+    note: '',
+  };
+}
+
+export function draftOfTransaction(row: Stored<'transaction'>): TransactionDraft {
+  const { type, categoryId, savingsSource, currency, date } = row;
+  const amount = amountText(enteredAmount(row));
+  return {
+    type,
+    categoryId,
+    savingsSource,
+    amount,
+    currency,
+    date,
+    merchant: row.merchant ?? '',
+    note: row.note ?? '',
+  };
+}
+
+function missingRateMessage({ snapshots: [first] }: RateBook, date: Day): string {
+  return first && date < first.date
+    ? `${RATES_UNAVAILABLE}. The earliest are from ${formatDay(first.date)}.`
+    : RATES_UNAVAILABLE;
+}
+
+/** What the draft is worth. Only a new amount, currency or date prices an existing row again. */
+export function priceDraft(
+  draft: TransactionDraft,
+  { book, localCurrency, original }: TransactionFormContext,
+): Result<Priced, FormErrors<TransactionDraft>> {
+  const { date, currency } = draft;
+  const amount = parseAmount(draft.amount, currency);
+  if (!amount.ok || !isDay(date)) {
+    return fail({ amount: amount.ok ? undefined : amount.error, date: messageFor(DaySchema, date) });
+  }
+  const isUntouched =
+    original?.amountMinor === amount.value.minor && original.currency === currency && original.date === date;
+  const priced = isUntouched ? original : price(book, amount.value, date, localCurrency);
+  return priced ? ok(priced) : fail({ date: missingRateMessage(book, date) });
+}
+
+/** The changes that save the draft, or a message for every field that stands in the way. */
+export function transactionChanges(
+  draft: TransactionDraft,
+  context: TransactionFormContext,
+  fresh: { id: string; nowMs: number },
+): Result<Change[], FormErrors<TransactionDraft>> {
+  const { type, date } = draft;
+  const { original, today } = context;
+  const details = {
+    type,
+    categoryId: type === 'savings' ? null : draft.categoryId,
+    savingsSource: type === 'savings' ? draft.savingsSource : null,
+    merchant: tidyLine(draft.merchant) || null,
+    note: tidyParagraph(draft.note) || null,
+  };
+  const priced = priceDraft(draft, context);
+  const errors: FormErrors<TransactionDraft> = {
+    ...(priced.ok ? {} : priced.error),
+    merchant: messageFor(MerchantSchema, details.merchant),
+    note: messageFor(NoteSchema, details.note),
+  };
+  const isRedated = original?.date !== date || original.type !== type;
+  for (const problem of [
+    classificationProblem(details),
+    isDay(date) && isRedated && dateProblem(type, date, today),
+  ]) {
+    if (problem) errors[problem.field as keyof TransactionDraft] = problem.message;
+  }
+  if (!priced.ok || hasErrors(errors)) return fail(errors);
+
+  const fields = { ...priced.value, ...details };
+  if (original) return ok(editChanges('transaction', original, fields));
+  return ok([
+    createChange('transaction', fresh.id, { ...fields, source: 'manual', createdAtMs: fresh.nowMs }),
+  ]);
+}

@@ -1,0 +1,35 @@
+import { minorPerUnit, type Currency } from './currency';
+
+/** A whole number of the currency's smallest unit: cents, or yen. */
+export interface Money {
+  minor: number;
+  currency: Currency;
+}
+
+/** One amount, or a sum of amounts, in the user's local currency and in USD. */
+export interface DualAmount {
+  local: Money;
+  usd: Money;
+}
+
+/** The cap on one entered amount, in whole units of any currency. */
+export const MAX_AMOUNT_UNITS = 99_999_999;
+
+export const AMOUNT_TOO_SMALL = 'Enter an amount above zero.';
+export const AMOUNT_TOO_LARGE = 'The most you can enter is 99,999,999.';
+
+export function money(minor: number, currency: Currency): Money {
+  return { minor, currency };
+}
+
+export function dualAmount(localMinor: number, localCurrency: Currency, usdMinor: number): DualAmount {
+  return { local: money(localMinor, localCurrency), usd: money(usdMinor, 'USD') };
+}
+
+export function isWithinCap({ minor, currency }: Money): boolean {
+  return minor <= MAX_AMOUNT_UNITS * minorPerUnit(currency);
+}
+
+export function negate({ local, usd }: DualAmount): DualAmount {
+  return dualAmount(0 - local.minor, local.currency, 0 - usd.minor);
+}

@@ -1,0 +1,86 @@
+import { daysBetween, type Day } from '../calendar/day';
+import { convert, USD_RATE_E8 } from '../money/convert';
+import type { Currency } from '../money/currency';
+import { money, type Money } from '../money/money';
+import { ratesOn, type RateBook } from './rate-book';
+
+export const RATES_UNAVAILABLE = 'Rates unavailable, connect once';
+
+/** The longest gap in published rates, over Easter, is five days. */
+export const FRESH_RATE_DAYS = 5;
+
+/** An amount on a day with what it was worth then. Stored whole, so that past totals never change. */
+export interface Priced {
+  amountMinor: number;
+  currency: Currency;
+  date: Day;
+  /** Units of `currency` per USD. */
+  rateToUsdE8: number;
+  amountUsdMinor: number;
+  localCurrency: Currency;
+  /** Units of `localCurrency` per USD. */
+  localRateE8: number;
+  amountLocalMinor: number;
+  rateDate: Day;
+  rateRevision: number;
+}
+
+export function enteredAmount(row: Pick<Priced, 'amountMinor' | 'currency'>): Money {
+  return money(row.amountMinor, row.currency);
+}
+
+export function price(book: RateBook, amount: Money, date: Day, localCurrency: Currency): Priced | undefined {
+  const pair = ratesOn(book, date, amount.currency, localCurrency);
+  if (!pair) return undefined;
+  return {
+    amountMinor: amount.minor,
+    currency: amount.currency,
+    date,
+    rateToUsdE8: pair.fromE8,
+    amountUsdMinor: convert(amount, pair.fromE8, 'USD', USD_RATE_E8).minor,
+    localCurrency,
+    localRateE8: pair.toE8,
+    amountLocalMinor: convert(amount, pair.fromE8, localCurrency, pair.toE8).minor,
+    rateDate: pair.snapshot.date,
+    rateRevision: pair.snapshot.revision,
+  };
+}
+
+/** Whether the stored amounts are what the stored rates give. */
+export function isPricedConsistently(row: Priced): boolean {
+  const amount = enteredAmount(row);
+  return (
+    row.rateDate <= row.date &&
+    (row.currency !== 'USD' || row.rateToUsdE8 === USD_RATE_E8) &&
+    (row.localCurrency !== 'USD' || row.localRateE8 === USD_RATE_E8) &&
+    (row.currency !== row.localCurrency || row.rateToUsdE8 === row.localRateE8) &&
+    row.amountUsdMinor === convert(amount, row.rateToUsdE8, 'USD', USD_RATE_E8).minor &&
+    row.amountLocalMinor === convert(amount, row.rateToUsdE8, row.localCurrency, row.localRateE8).minor
+  );
+}
+
+/** The row's worth in a currency that it already holds a figure for. */
+export function storedAmountIn(row: Priced, currency: Currency): Money | undefined {
+  if (currency === row.currency) return enteredAmount(row);
+  if (currency === row.localCurrency) return money(row.amountLocalMinor, currency);
+  return currency === 'USD' ? money(row.amountUsdMinor, currency) : undefined;
+}
+
+/** The row's worth in any currency, through the snapshot that priced it. This is how history survives a move. */
+export function amountIn(book: RateBook, row: Priced, currency: Currency): Money | undefined {
+  const stored = storedAmountIn(row, currency);
+  if (stored) return stored;
+  const pair = ratesOn(book, row.rateDate, 'USD', currency, row.rateRevision);
+  return pair && convert(enteredAmount(row), row.rateToUsdE8, currency, pair.toE8);
+}
+
+export function hasStaleRate(row: Priced): boolean {
+  return daysBetween(row.rateDate, row.date) > FRESH_RATE_DAYS;
+}
+
+/** New pricing for a row whose rate was stale, if a snapshot closer to its date has since arrived. */
+export function closerPricing(book: RateBook, row: Priced): Priced | undefined {
+  if (!hasStaleRate(row)) return undefined;
+  const priced = price(book, enteredAmount(row), row.date, row.localCurrency);
+  return priced && priced.rateDate > row.rateDate ? priced : undefined;
+}

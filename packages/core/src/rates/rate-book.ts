@@ -1,0 +1,61 @@
+import type { Day } from '../calendar/day';
+import { convert } from '../money/convert';
+import type { Currency } from '../money/currency';
+import type { Money } from '../money/money';
+import { rateIn, type Snapshot } from './snapshot';
+
+/** Every known snapshot, ordered by day and then by revision. */
+export interface RateBook {
+  snapshots: readonly Snapshot[];
+}
+
+/** Two currencies' rates out of one snapshot. */
+export interface RatePair {
+  snapshot: Snapshot;
+  fromE8: number;
+  toE8: number;
+}
+
+function compare(a: Snapshot, b: Snapshot): number {
+  if (a.date === b.date) return a.revision - b.revision;
+  return a.date < b.date ? -1 : 1;
+}
+
+export function rateBook(snapshots: readonly Snapshot[]): RateBook {
+  return { snapshots: [...snapshots].sort(compare) };
+}
+
+function countUpTo({ snapshots }: RateBook, day: Day, revision: number): number {
+  let [low, high] = [0, snapshots.length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    const snapshot = snapshots[middle] as Snapshot;
+    if (snapshot.date < day || (snapshot.date === day && snapshot.revision <= revision)) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/**
+ * The latest snapshot on or before a day that quotes both currencies, or nothing: a missing rate is never 1.
+ * Given a revision, it passes over that day's later corrections.
+ */
+export function ratesOn(
+  book: RateBook,
+  day: Day,
+  from: Currency,
+  to: Currency,
+  revision = Infinity,
+): RatePair | undefined {
+  for (let index = countUpTo(book, day, revision) - 1; index >= 0; index--) {
+    const snapshot = book.snapshots[index] as Snapshot;
+    const [fromE8, toE8] = [rateIn(snapshot, from), rateIn(snapshot, to)];
+    if (fromE8 !== undefined && toE8 !== undefined) return { snapshot, fromE8, toE8 };
+  }
+  return undefined;
+}
+
+export function convertOn(book: RateBook, day: Day, amount: Money, to: Currency): Money | undefined {
+  const pair = ratesOn(book, day, amount.currency, to);
+  return pair && convert(amount, pair.fromE8, to, pair.toE8);
+}

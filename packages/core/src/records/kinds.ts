@@ -1,0 +1,31 @@
+import { categoryType, type Category } from './category';
+import { profileType, type Profile } from './profile';
+import type { RecordType } from './record-type';
+import { transactionType, type Transaction } from './transaction';
+
+/** Every kind of record that syncs, with its fields. */
+export interface Records {
+  profile: Profile;
+  category: Category;
+  transaction: Transaction;
+}
+export type Kind = keyof Records;
+
+export const RECORD_TYPES: { [K in Kind]: RecordType<Records[K]> } = {
+  profile: profileType,
+  category: categoryType,
+  transaction: transactionType,
+};
+
+/** In the order that a new device loads them. */
+export const KINDS = Object.keys(RECORD_TYPES) as Kind[];
+
+/** A record as screens hold it. `generation` rises each time a deleted id is brought back. */
+export type Stored<K extends Kind> = Records[K] & { id: string; generation: number };
+
+export type Fields = Readonly<Record<string, unknown>>;
+
+/** A record type for code that handles all kinds alike. */
+export function recordType(kind: Kind): RecordType<Fields> {
+  return RECORD_TYPES[kind] as unknown as RecordType<Fields>;
+}

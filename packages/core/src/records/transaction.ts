@@ -1,0 +1,119 @@
+import * as v from 'valibot';
+import { addYears, DaySchema, type Day } from '../calendar/day';
+import { CurrencySchema } from '../money/currency';
+import { AMOUNT_TOO_LARGE, isWithinCap } from '../money/money';
+import { enteredAmount, isPricedConsistently, type Priced } from '../rates/pricing';
+import { RateE8Schema, RevisionSchema } from '../rates/snapshot';
+import { userText } from '../text/user-text';
+import type { Category } from './category';
+import { EpochMsSchema, IdSchema, MinorSchema, PositiveMinorSchema } from './fields';
+import type { Problem, RecordType } from './record-type';
+
+/** Each type, with the kind of category that it is filed under. */
+export const CATEGORY_KIND_OF = {
+  expense: 'expense',
+  income: 'income',
+  savings: null,
+  refund: 'expense',
+} as const satisfies Record<string, Category['kind'] | null>;
+
+export type TransactionType = keyof typeof CATEGORY_KIND_OF;
+export const TRANSACTION_TYPES = Object.keys(CATEGORY_KIND_OF) as TransactionType[];
+
+/** Money set aside from logged `income` is already counted as saved. Money from `elsewhere` adds to it. */
+export const SAVINGS_SOURCES = ['income', 'elsewhere'] as const;
+export type SavingsSource = (typeof SAVINGS_SOURCES)[number];
+
+export const MerchantSchema = v.nullable(userText('Merchant', 60));
+export const NoteSchema = v.nullable(userText('Note', 500));
+
+export const TransactionSchema = v.strictObject({
+  type: v.picklist(TRANSACTION_TYPES, 'The type must be expense, income, savings or refund.'),
+  categoryId: v.nullable(IdSchema),
+  savingsSource: v.nullable(v.picklist(SAVINGS_SOURCES)),
+  amountMinor: PositiveMinorSchema,
+  currency: CurrencySchema,
+  date: DaySchema,
+  rateToUsdE8: RateE8Schema,
+  amountUsdMinor: MinorSchema,
+  localCurrency: CurrencySchema,
+  localRateE8: RateE8Schema,
+  amountLocalMinor: MinorSchema,
+  rateDate: DaySchema,
+  rateRevision: RevisionSchema,
+  merchant: MerchantSchema,
+  note: NoteSchema,
+  source: v.picklist(['manual', 'scan', 'bill']),
+  /** By the device's clock. It orders a day's rows on screen and decides nothing else. */
+  createdAtMs: EpochMsSchema,
+});
+export type Transaction = v.InferOutput<typeof TransactionSchema>;
+
+export type Classification = Pick<Transaction, 'type' | 'categoryId' | 'savingsSource'>;
+
+export function classificationProblem({
+  type,
+  categoryId,
+  savingsSource,
+}: Classification): Problem | undefined {
+  if (type === 'savings') {
+    if (savingsSource === null)
+      return { field: 'savingsSource', message: 'Choose where this money came from.' };
+    return categoryId === null ? undefined : { field: 'categoryId', message: 'Savings take no category.' };
+  }
+  if (categoryId === null) return { field: 'categoryId', message: 'Choose a category.' };
+  return savingsSource === null
+    ? undefined
+    : { field: 'savingsSource', message: 'Only savings have a source.' };
+}
+
+export function latestDayFor(type: TransactionType, today: Day): Day {
+  return type === 'savings' ? addYears(today, 1) : today;
+}
+
+export function dateProblem(type: TransactionType, date: Day, today: Day): Problem | undefined {
+  if (date <= latestDayFor(type, today)) return undefined;
+  const message =
+    type === 'savings' ? 'Choose a date within a year from today.' : 'Only savings can be dated after today.';
+  return { field: 'date', message };
+}
+
+function pricingProblem(row: Priced): Problem | undefined {
+  if (!isWithinCap(enteredAmount(row))) return { field: 'amountMinor', message: AMOUNT_TOO_LARGE };
+  if (isPricedConsistently(row)) return undefined;
+  return {
+    field: 'amountUsdMinor',
+    message: "The converted amounts don't follow from the amount and its rates.",
+  };
+}
+
+export const transactionType: RecordType<Transaction> = {
+  schema: TransactionSchema,
+  fieldNames: Object.keys(TransactionSchema.entries),
+  groups: [
+    ['type', 'categoryId', 'savingsSource'],
+    [
+      'amountMinor',
+      'currency',
+      'date',
+      'rateToUsdE8',
+      'amountUsdMinor',
+      'localCurrency',
+      'localRateE8',
+      'amountLocalMinor',
+      'rateDate',
+      'rateRevision',
+    ],
+  ],
+  fixed: ['source', 'createdAtMs'],
+  filing: { categoryKind: (row) => CATEGORY_KIND_OF[row.type] },
+  check(_id, row, changed, { today }) {
+    // A row from Tokyo's tomorrow must still take a new note on a phone in Mexico City.
+    const isRedated = changed.date !== undefined || changed.type !== undefined;
+    return (
+      classificationProblem(row) ??
+      pricingProblem(row) ??
+      (isRedated ? dateProblem(row.type, row.date, today) : undefined)
+    );
+  },
+};

@@ -1,0 +1,56 @@
+import * as v from 'valibot';
+import { IdSchema } from '../records/fields';
+import { KINDS, recordType, type Fields, type Kind, type Records, type Stored } from '../records/kinds';
+
+export const GenerationSchema = v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(2 ** 31 - 1));
+
+const target = { kind: v.picklist(KINDS), id: IdSchema };
+const FieldsSchema: v.GenericSchema<Fields> = v.record(v.string(), v.unknown());
+
+/** Fields are checked once merged into their row, by `applyChanges`. */
+export const ChangeSchema = v.variant('op', [
+  v.object({ op: v.literal('create'), ...target, generation: GenerationSchema, fields: FieldsSchema }),
+  v.object({ op: v.literal('patch'), ...target, fields: FieldsSchema }),
+  v.object({ op: v.literal('delete'), ...target, generation: GenerationSchema }),
+]);
+export type Change = v.InferOutput<typeof ChangeSchema>;
+
+export function createChange<K extends Kind>(
+  kind: K,
+  id: string,
+  fields: Records[K],
+  generation = 1,
+): Change {
+  return { op: 'create', kind, id, generation, fields };
+}
+
+export function deleteChange(kind: Kind, { id, generation }: { id: string; generation: number }): Change {
+  return { op: 'delete', kind, id, generation };
+}
+
+/** The record's own fields, without whatever a query added to them. */
+export function fieldsOf<K extends Kind>(kind: K, record: Records[K]): Records[K] {
+  const values: Fields = record;
+  return Object.fromEntries(recordType(kind).fieldNames.map((name) => [name, values[name]])) as Records[K];
+}
+
+/** Undoes a delete. */
+export function restoreChange<K extends Kind>(kind: K, deleted: Stored<K>): Change {
+  return createChange(kind, deleted.id, fieldsOf(kind, deleted), deleted.generation + 1);
+}
+
+/** A patch of only what differs from `before`, so that another device's edits to other fields survive. */
+export function editChanges<K extends Kind>(
+  kind: K,
+  before: Records[K] & { id: string },
+  edits: Partial<Records[K]>,
+): Change[] {
+  const { fieldNames, groups } = recordType(kind);
+  const old: Fields = before;
+  const edited: Fields = { ...before, ...edits };
+  const names = fieldNames
+    .filter((name) => JSON.stringify(edited[name]) !== JSON.stringify(old[name]))
+    .flatMap((name) => groups.find((group) => group.includes(name)) ?? [name]);
+  const fields = Object.fromEntries(names.map((name) => [name, edited[name]]));
+  return names.length > 0 ? [{ op: 'patch', kind, id: before.id, fields }] : [];
+}

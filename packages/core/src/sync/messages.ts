@@ -1,0 +1,65 @@
+import * as v from 'valibot';
+import { DaySchema } from '../calendar/day';
+import { IdSchema } from '../records/fields';
+import { KINDS } from '../records/kinds';
+import { ChangeSchema, GenerationSchema } from './change';
+
+/** Raised whenever a released app could misread what the server now sends. */
+export const SCHEMA_VERSION = 1;
+
+export const MAX_CHANGES_PER_PUSH = 2000;
+export const MAX_ROWS_PER_PULL = 5000;
+
+/** Counts one user's writes. Each row write takes the next number, under a lock on the user. */
+const VersionSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+
+/** In every sync reply. The epoch names the server's history, and changes if that is replaced. */
+export const ServerStampSchema = v.object({ schemaVersion: v.number(), epoch: IdSchema });
+
+/** An atomic list of changes. The server remembers its random id, so sending it again changes nothing. */
+export const MutationSchema = v.object({
+  id: IdSchema,
+  changes: v.pipe(v.array(ChangeSchema), v.minLength(1), v.maxLength(MAX_CHANGES_PER_PUSH)),
+});
+export type Mutation = v.InferOutput<typeof MutationSchema>;
+
+/** Applied in order and all or nothing: a 422 names the first mutation that can't succeed. */
+export const PushRequestSchema = v.object({
+  schemaVersion: v.optional(v.number(), SCHEMA_VERSION),
+  /** The epoch that the device last saw, if any. */
+  epoch: v.optional(IdSchema),
+  mutations: v.pipe(v.array(MutationSchema), v.minLength(1), v.maxLength(MAX_CHANGES_PER_PUSH)),
+});
+export type PushRequest = v.InferOutput<typeof PushRequestSchema>;
+
+export const PushReplySchema = v.object({
+  ...ServerStampSchema.entries,
+  /** A device that has pulled this far has seen the outcome of everything in the push. */
+  version: VersionSchema,
+});
+export type PushReply = v.InferOutput<typeof PushReplySchema>;
+
+export const PulledRowSchema = v.object({
+  kind: v.picklist(KINDS),
+  id: IdSchema,
+  generation: GenerationSchema,
+  version: VersionSchema,
+  fields: v.nullable(v.record(v.string(), v.unknown())),
+});
+export type PulledRow = v.InferOutput<typeof PulledRowSchema>;
+
+export const PullReplySchema = v.object({
+  ...ServerStampSchema.entries,
+  rows: v.array(PulledRowSchema),
+  /** Opaque. The next pull sends it back. */
+  cursor: v.string(),
+  more: v.boolean(),
+  /** With this page, the device holds every write up to this version. It is 0 until the first load ends. */
+  version: VersionSchema,
+  /**
+   * Null once the first load has ended. Until then the device holds all small kinds of record, and all
+   * transactions dated after `completeAfter`.
+   */
+  firstLoad: v.nullable(v.object({ completeAfter: DaySchema })),
+});
+export type PullReply = v.InferOutput<typeof PullReplySchema>;

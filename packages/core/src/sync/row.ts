@@ -1,0 +1,73 @@
+import { OTHER_CATEGORY_ID, type Category } from '../records/category';
+import { KINDS, recordType, type Fields, type Kind } from '../records/kinds';
+import type { Change } from './change';
+
+export interface RowKey {
+  kind: Kind;
+  id: string;
+}
+
+/** A record as sync sees it. A deleted one is a tombstone, whose `fields` are null. */
+export interface Row extends RowKey {
+  generation: number;
+  fields: Fields | null;
+}
+
+/** Gives nothing for an id that never existed. */
+export type RowReader = (key: RowKey) => Row | undefined;
+
+/** Refiles every record of one kind. Each side runs it as a single SQL statement. */
+export interface CategoryMove {
+  kind: Kind;
+  fromCategoryId: string;
+  toCategoryId: string;
+}
+
+export function rowKeyText({ kind, id }: RowKey): string {
+  return `${kind}/${id}`;
+}
+
+/** What a change makes of a row, unchecked. A change that does nothing returns the very same row. */
+export function mergeChange(row: Row | undefined, change: Change): Row | undefined {
+  const { kind, id } = change;
+  switch (change.op) {
+    case 'create': {
+      const isFree = !row || (row.fields === null && change.generation > row.generation);
+      return isFree ? { kind, id, generation: change.generation, fields: change.fields } : row;
+    }
+    case 'patch':
+      return row?.fields
+        ? { kind, id, generation: row.generation, fields: { ...row.fields, ...change.fields } }
+        : row;
+    case 'delete': {
+      // A delete from before an undo is stale, like an edit from before a delete.
+      const isCurrent = row?.fields && change.generation >= row.generation;
+      return isCurrent ? { kind, id, generation: change.generation, fields: null } : row;
+    }
+  }
+}
+
+export function categoryKeyOf(fields: Fields | null): RowKey | undefined {
+  return typeof fields?.categoryId === 'string' ? { kind: 'category', id: fields.categoryId } : undefined;
+}
+
+/** Files a row under Other if its category has been deleted. */
+export function refileOrphan(row: Row, read: RowReader): Row {
+  const categoryKey = categoryKeyOf(row.fields);
+  if (!row.fields || !categoryKey || read(categoryKey)?.fields !== null) return row;
+  const categoryKind = recordType(row.kind).filing?.categoryKind(row.fields);
+  return categoryKind
+    ? { ...row, fields: { ...row.fields, categoryId: OTHER_CATEGORY_ID[categoryKind] } }
+    : row;
+}
+
+/** What else has to change when this live row is deleted. */
+export function movesOnDelete(row: Row): CategoryMove[] {
+  if (row.kind !== 'category' || !row.fields) return [];
+  const toCategoryId = OTHER_CATEGORY_ID[(row.fields as Category).kind];
+  return KINDS.filter((kind) => recordType(kind).filing).map((kind) => ({
+    kind,
+    fromCategoryId: row.id,
+    toCategoryId,
+  }));
+}
