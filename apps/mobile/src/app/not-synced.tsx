@@ -1,0 +1,1 @@
+export { RefusalsScreen as default } from '@/features/sync/refusals-screen';

@@ -1,0 +1,1 @@
+export { RepricingScreen as default } from '@/features/rates/repricing-screen';

@@ -1,0 +1,1 @@
+export { ResidenceScreen as default } from '@/features/settings/residence-screen';

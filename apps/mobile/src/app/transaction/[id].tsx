@@ -1,0 +1,1 @@
+export { EditTransactionScreen as default } from '@/features/editor/transaction-screens';

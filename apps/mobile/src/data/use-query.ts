@@ -1,0 +1,42 @@
+import type { Queries } from '@expat/client';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import useSWR, { type SWRConfiguration } from 'swr';
+import { useClient } from './client-context';
+
+/** The database is local and says when it changes, so none of swr's network habits apply. */
+const LOCAL_READS: SWRConfiguration = {
+  keepPreviousData: true,
+  dedupingInterval: 0,
+  revalidateOnFocus: false,
+  revalidateOnReconnect: false,
+  shouldRetryOnError: false,
+};
+
+/**
+ * Reads the device's database, and again after every change. A screen that is out of sight waits until it is
+ * shown, so that a save never queues behind screens that no one is looking at. `key` names all that `read` depends on.
+ */
+export function useQuery<Data>(
+  key: readonly unknown[],
+  read: (queries: Queries) => Promise<Data>,
+): Data | undefined {
+  const client = useClient();
+  const isFocused = useIsFocused();
+  const isStale = useRef(false);
+  const { data, error, mutate } = useSWR<Data, Error>(key, () => read(client.queries), LOCAL_READS);
+
+  useEffect(() => {
+    const refresh = () => {
+      isStale.current = !isFocused;
+      if (isFocused) void mutate();
+    };
+    if (isStale.current) refresh();
+    return client.subscribe((topic) => {
+      if (topic !== 'state') refresh();
+    });
+  }, [client, isFocused, mutate]);
+
+  if (error) throw error;
+  return data;
+}

@@ -1,0 +1,132 @@
+import type { CategoryView } from '@expat/client';
+import {
+  categoryChanges,
+  deleteChange,
+  fieldsOf,
+  formatCount,
+  isOtherCategory,
+  OTHER_CATEGORY_ID,
+  type Category,
+} from '@expat/core';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useClient, useDevice } from '@/data/client-context';
+import { useCategory, useLedger } from '@/data/ledger-context';
+import { useEditor } from '@/data/use-editor';
+import { Button, IconButton } from '@/ui/button';
+import { CategoryTile, TILE_COLORS, TILE_ICONS } from '@/ui/category-tile';
+import { FormScreen } from '@/ui/form-screen';
+import { Group } from '@/ui/group';
+import { FailureNotice } from '@/ui/notice';
+import { Segmented } from '@/ui/segmented';
+import { SwitchRow } from '@/ui/switch-row';
+import { TextField } from '@/ui/text-field';
+import { TileGrid } from '@/ui/tile-grid';
+import { NotFoundScreen } from '../shell/not-found-screen';
+import { useIsLoadingHistory } from '../sync/sync-status';
+
+const KINDS = [
+  { value: 'expense', label: 'Expenses' },
+  { value: 'income', label: 'Income' },
+] as const;
+
+const BLANK: Category = { name: '', icon: 'coffee', color: 'blue', kind: 'expense', archived: false };
+
+function CategoryEditor({ original }: { original?: CategoryView }) {
+  const client = useClient();
+  const device = useDevice();
+  const { categories } = useLedger();
+  const editor = useEditor(() => (original ? fieldsOf('category', original) : BLANK));
+  const { draft, errors, update } = editor;
+  const heir = useCategory(OTHER_CATEGORY_ID[draft.kind])?.name ?? 'Other';
+  const isLoadingHistory = useIsLoadingHistory();
+  const isRemovable = original && !isOtherCategory(original.id);
+
+  const save = () => editor.save(() => categoryChanges(draft, { all: categories, original }, device.newId()));
+
+  const remove = (category: CategoryView) =>
+    editor.finish(async () => {
+      const { count } = await client.queries.summary({ categoryId: category.id });
+      const isUnused = count === 0 && !isLoadingHistory;
+      const moved = isLoadingHistory ? 'transactions' : formatCount(count, 'transaction');
+      const isConfirmed = await editor.confirm({
+        title: `Delete ${category.name}?`,
+        message: isUnused
+          ? 'It has no transactions.'
+          : `Its ${moved} will move to ${heir}, and that can't be undone. To keep them apart, archive it instead.`,
+        confirmLabel: isUnused ? 'Delete' : `Move to ${heir} and delete`,
+      });
+      if (isConfirmed) await client.commit([deleteChange('category', category)]);
+      return isConfirmed;
+    });
+
+  return (
+    <FormScreen
+      title={original ? 'Edit category' : 'New category'}
+      leave="close"
+      accessory={
+        isRemovable && (
+          <IconButton label="Delete" icon="trash" tone="danger" onPress={() => remove(original)} />
+        )
+      }
+      failure={editor.failure}
+      footer={<Button label="Save" busy={editor.busy} onPress={save} />}
+    >
+      {original?.sync.status === 'refused' && (
+        <FailureNotice message={`Not synced. ${original.sync.reason}`} />
+      )}
+      {!original && (
+        <Segmented
+          label="Used for"
+          choices={KINDS}
+          value={draft.kind}
+          onChange={(kind) => update({ kind })}
+        />
+      )}
+      <Group>
+        <TextField
+          label="Name"
+          placeholder="Such as Coffee"
+          autoFocus={!original}
+          value={draft.name}
+          error={errors.name}
+          onChangeText={(name) => update({ name })}
+          onSubmitEditing={save}
+          trailing={<CategoryTile look={draft} />}
+        />
+        {isRemovable && (
+          <SwitchRow
+            title="Archived"
+            subtitle="Keeps its transactions, and hides it from the editor."
+            value={draft.archived}
+            onChange={(archived) => update({ archived })}
+          />
+        )}
+      </Group>
+      <TileGrid
+        label="Color"
+        choices={TILE_COLORS.map((color) => ({ value: color, label: color, look: { ...draft, color } }))}
+        value={draft.color}
+        onChange={(color) => update({ color })}
+      />
+      <TileGrid
+        label="Icon"
+        choices={TILE_ICONS.map((icon) => ({ value: icon, label: icon, look: { ...draft, icon } }))}
+        value={draft.icon}
+        onChange={(icon) => update({ icon })}
+      />
+      {editor.dialog}
+    </FormScreen>
+  );
+}
+
+export function NewCategoryScreen() {
+  return <CategoryEditor />;
+}
+
+export function EditCategoryScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  // As it was when the editor opened: saving sends only what differs from that.
+  const [original] = useState(useCategory(id));
+  return original ? <CategoryEditor original={original} /> : <NotFoundScreen title="This category is gone" />;
+}

@@ -1,0 +1,138 @@
+import {
+  amountIn,
+  enteredAmount,
+  formatMoney,
+  formatRate,
+  formatShortDay,
+  hasStaleRate,
+  isDay,
+  priceDraft,
+  ratesOn,
+  type Currency,
+  type Priced,
+  type TransactionDraft,
+  type TransactionFormContext,
+} from '@expat/core';
+import { StyleSheet, View } from 'react-native';
+import { useLedger } from '@/data/ledger-context';
+import { Chip } from '@/ui/chip';
+import { CurrencyPicker } from '@/ui/currency-picker';
+import { Group } from '@/ui/group';
+import { Text } from '@/ui/text';
+import { Input } from '@/ui/text-field';
+import { space, type } from '@/ui/theme';
+
+/** `¥3,000 = $20.00`, with a third figure for an amount in a third currency. */
+function equivalents(priced: Priced, { book, localCurrency }: TransactionFormContext): string {
+  const amounts = [
+    enteredAmount(priced),
+    amountIn(book, priced, localCurrency),
+    amountIn(book, priced, 'USD'),
+  ];
+  return [...new Set(amounts.flatMap((amount) => (amount ? [formatMoney(amount)] : [])))].join(' = ');
+}
+
+function rateUsed(priced: Priced, { today }: TransactionFormContext): string {
+  const [rateE8, currency] =
+    priced.currency === 'USD'
+      ? [priced.localRateE8, priced.localCurrency]
+      : [priced.rateToUsdE8, priced.currency];
+  if (currency === 'USD') return '';
+  return (
+    formatRate(rateE8, currency) +
+    (hasStaleRate(priced) ? ` · Rates from ${formatShortDay(priced.rateDate, today)}` : '')
+  );
+}
+
+function describe(draft: TransactionDraft, context: TransactionFormContext): { worth: string; rate: string } {
+  const priced = priceDraft(draft, context);
+  if (priced.ok) return { worth: equivalents(priced.value, context), rate: rateUsed(priced.value, context) };
+  const currency = draft.currency === 'USD' ? context.localCurrency : draft.currency;
+  const pair =
+    isDay(draft.date) && currency !== 'USD' ? ratesOn(context.book, draft.date, 'USD', currency) : undefined;
+  return { worth: '', rate: pair ? formatRate(pair.toE8, currency) : (priced.error.date ?? '') };
+}
+
+/** Past this many characters the amount is drawn smaller, so that it stays whole. */
+const LONG_AMOUNT = 7;
+
+interface Props {
+  draft: TransactionDraft;
+  error: string | undefined;
+  /** Nothing while the rates load. */
+  context: TransactionFormContext | undefined;
+  autoFocus: boolean;
+  onFocus: () => void;
+  onAmount: (text: string) => void;
+  onCurrency: (currency: Currency) => void;
+  onSubmit: () => void;
+}
+
+export function AmountCard({
+  draft,
+  error,
+  context,
+  autoFocus,
+  onFocus,
+  onAmount,
+  onCurrency,
+  onSubmit,
+}: Props) {
+  const { localCurrency } = useLedger().profile;
+  const { worth, rate } = context ? describe(draft, context) : { worth: '', rate: '' };
+  return (
+    <Group error={error}>
+      <View style={styles.card}>
+        <View style={styles.line}>
+          {/* A real input, for hardware keyboards and pasting. The keypad stands in for the system keyboard. */}
+          <Input
+            label="Amount"
+            placeholder="0"
+            inputMode="none"
+            showSoftInputOnFocus={false}
+            autoFocus={autoFocus}
+            aria-invalid={error !== undefined}
+            maxFontSizeMultiplier={1.2}
+            value={draft.amount}
+            onFocus={onFocus}
+            onChangeText={onAmount}
+            onSubmitEditing={onSubmit}
+            style={[styles.amount, draft.amount.length > LONG_AMOUNT && styles.longAmount]}
+          />
+          <CurrencyPicker value={draft.currency} preferred={localCurrency} onChange={onCurrency}>
+            {(open) => (
+              <Chip text={draft.currency} label={`Currency: ${draft.currency}`} opens onPress={open} />
+            )}
+          </CurrencyPicker>
+        </View>
+        <View testID="equivalent" aria-live="polite" style={styles.equivalent}>
+          {worth !== '' && <Text variant="label">{worth}</Text>}
+          <Text variant="caption" tone="muted">
+            {rate}
+          </Text>
+        </View>
+      </View>
+    </Group>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: space.md, paddingTop: space.sm, paddingBottom: 12 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  amount: {
+    minHeight: 52,
+    paddingVertical: 0,
+    fontSize: type.hero.fontSize,
+    fontWeight: '700',
+    fontVariant: ['tabular-nums'],
+  },
+  longAmount: { fontSize: 26 },
+  equivalent: {
+    minHeight: 20,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+});

@@ -1,0 +1,63 @@
+import { daysOf, formatMonthName, monthOf } from '@expat/core';
+import { router } from 'expo-router';
+import { useLedger } from '@/data/ledger-context';
+import { useQuery } from '@/data/use-query';
+import { Button } from '@/ui/button';
+import { Columns } from '@/ui/columns';
+import { EmptyState } from '@/ui/empty-state';
+import { Group, TILE_INSET } from '@/ui/group';
+import { TabScreen } from '@/ui/tab-screen';
+import { RepricingNotice } from '../rates/repricing-screen';
+import { SyncNotices } from '../sync/sync-notices';
+import { useIsLoadingHistory } from '../sync/sync-status';
+import { AddButton, addTransaction } from '../transactions/add-button';
+import { TransactionRow } from '../transactions/transaction-row';
+import { MonthCard } from './month-card';
+
+const RECENT_COUNT = 5;
+
+export function HomeScreen() {
+  const { today } = useLedger();
+  const month = monthOf(today);
+  const isLoading = useIsLoadingHistory(daysOf(month).from);
+  const home = useQuery(['home', month], async (queries) => {
+    const [{ totals }, recent] = await Promise.all([
+      queries.summary({ days: daysOf(month) }),
+      queries.transactions({}, RECENT_COUNT),
+    ]);
+    return { totals, recent };
+  });
+  const isEmpty = home?.recent.length === 0 && !isLoading;
+
+  return (
+    <TabScreen title={formatMonthName(month)} floating={!isEmpty && <AddButton />}>
+      <SyncNotices />
+      <RepricingNotice />
+      {home && (
+        <Columns>
+          {isLoading ? <EmptyState title="Loading this month" /> : <MonthCard totals={home.totals} />}
+          {isEmpty && (
+            <EmptyState
+              icon="wallet"
+              title="Add your first expense"
+              message="It takes a few seconds, and works with no signal."
+            >
+              <Button label="Add manually" icon="plus" onPress={addTransaction} />
+            </EmptyState>
+          )}
+          {home.recent.length > 0 && (
+            <Group
+              title="Recent"
+              inset={TILE_INSET}
+              action={{ label: 'See all', onPress: () => router.navigate('/transactions') }}
+            >
+              {home.recent.map((transaction) => (
+                <TransactionRow key={transaction.id} transaction={transaction} showsDate />
+              ))}
+            </Group>
+          )}
+        </Columns>
+      )}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import { COUNTRIES } from '@expat/core';
+import { router } from 'expo-router';
+import { useClient, useClientState } from '@/data/client-context';
+import { useLedger } from '@/data/ledger-context';
+import { Columns } from '@/ui/columns';
+import { Group } from '@/ui/group';
+import { Row } from '@/ui/row';
+import { TabScreen } from '@/ui/tab-screen';
+import { useSignOut } from '../auth/use-sign-out';
+import { RateDetails } from '../rates/rate-line';
+import { SyncNotices } from '../sync/sync-notices';
+import { syncSummary } from '../sync/sync-status';
+
+const ICON_INSET = 50;
+
+export function SettingsScreen() {
+  const client = useClient();
+  const { profile } = useLedger();
+  const email = useClientState((state) => state.account?.email);
+  const sync = useClientState(syncSummary);
+  const { signOut, dialog } = useSignOut();
+  return (
+    <TabScreen title="Settings">
+      <SyncNotices />
+      <Columns>
+        <Group title="Your money" inset={ICON_INSET}>
+          <Row
+            icon="globe"
+            title="Country and currency"
+            subtitle={`${COUNTRIES[profile.countryCode].name} · ${profile.localCurrency}`}
+            opens
+            onPress={() => router.push('/residence')}
+          />
+          <Row icon="target" title="Monthly targets" opens onPress={() => router.push('/targets')} />
+          <Row icon="tag" title="Categories" opens onPress={() => router.push('/categories')} />
+        </Group>
+        <RateDetails title="Exchange rate" />
+        <Group title="Account">
+          <Row title="Signed in" value={email ?? 'with Apple'} />
+          <Row title="Sync now" tone="accent" value={sync} onPress={() => void client.sync()} />
+          <Row title="Sign out" tone="accent" onPress={signOut} />
+          <Row title="Delete account and data" tone="danger" onPress={() => router.push('/delete-account')} />
+        </Group>
+      </Columns>
+      {dialog}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,31 @@
+import { draftOfTargets, goalCurrency, targetChanges } from '@expat/core';
+import { useState } from 'react';
+import { useLedger } from '@/data/ledger-context';
+import { useEditor } from '@/data/use-editor';
+import { Button } from '@/ui/button';
+import { FormScreen } from '@/ui/form-screen';
+import { TargetFields } from './target-fields';
+
+export function TargetsScreen() {
+  const ledger = useLedger();
+  const { today } = ledger;
+  // As it was when the screen opened: saving sends only what differs from that.
+  const [profile] = useState(ledger.profile);
+  const editor = useEditor(() => draftOfTargets(profile, today));
+  const save = () => editor.save(() => targetChanges(editor.draft, profile, today));
+  return (
+    <FormScreen
+      title="Monthly targets"
+      failure={editor.failure}
+      footer={<Button label="Save" busy={editor.busy} onPress={save} />}
+    >
+      <TargetFields
+        draft={editor.draft}
+        errors={editor.errors}
+        goalCurrency={goalCurrency(profile, today)}
+        onChange={editor.update}
+      />
+      {editor.dialog}
+    </FormScreen>
+  );
+}

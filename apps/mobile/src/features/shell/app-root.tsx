@@ -1,0 +1,23 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { registerOfflineShell } from '@/platform/app-shell';
+import { useIsDark } from '@/ui/theme';
+import { ToastProvider } from '@/ui/toast';
+import { AppStack } from './app-stack';
+import { ClientProvider } from './client-provider';
+
+export function AppRoot() {
+  const isDark = useIsDark();
+  useEffect(() => registerOfflineShell(), []);
+  return (
+    <ThemeProvider value={isDark ? DarkTheme : DefaultTheme}>
+      <StatusBar style="auto" />
+      <ClientProvider>
+        <ToastProvider>
+          <AppStack />
+        </ToastProvider>
+      </ClientProvider>
+    </ThemeProvider>
+  );
+}

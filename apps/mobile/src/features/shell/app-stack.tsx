@@ -1,0 +1,79 @@
+import { Stack } from 'expo-router';
+import { useEffect, useMemo } from 'react';
+import { useSWRConfig } from 'swr';
+import { useClientState } from '@/data/client-context';
+import { LedgerContext } from '@/data/ledger-context';
+import { useQuery } from '@/data/use-query';
+import { useToday } from '@/data/use-today';
+import { WholeScreen } from '@/ui/empty-state';
+import { useColors } from '@/ui/theme';
+
+const PAGES = [
+  '(tabs)',
+  'categories',
+  'residence',
+  'targets',
+  'delete-account',
+  'rates-update',
+  'not-synced',
+  'sign-in-again',
+];
+const EDITORS = ['transaction/new', 'transaction/[id]', 'category/new', 'category/[id]'];
+
+/** Drops everything that was read for a user once they have signed out. */
+function useForgetOnSignOut(userId: string | undefined): void {
+  const { cache } = useSWRConfig();
+  useEffect(() => {
+    if (userId === undefined) return;
+    return () => {
+      for (const key of [...cache.keys()]) cache.delete(key);
+    };
+  }, [cache, userId]);
+}
+
+/** Decides which screens exist: sign-in, onboarding, or the app. */
+export function AppStack() {
+  const colors = useColors();
+  const today = useToday();
+  const userId = useClientState((state) => state.account?.userId);
+  const hasFirstPage = useClientState((state) => state.hasFirstPage);
+  useForgetOnSignOut(userId);
+  const read = useQuery(['ledger', userId, hasFirstPage], async (queries) => {
+    const [profile, categories] = await Promise.all([queries.profile(), queries.categories()]);
+    return { userId, hasFirstPage, profile, categories };
+  });
+
+  // Until the query for this user answers, `read` is still the previous one's.
+  const isLoaded = userId !== undefined && hasFirstPage && read?.userId === userId && read.hasFirstPage;
+  const ledger = useMemo(
+    () => (isLoaded && read.profile ? { profile: read.profile, categories: read.categories, today } : null),
+    [isLoaded, read, today],
+  );
+
+  // Waiting keeps the address of a reloaded page, which a guard would otherwise replace.
+  if (!read) return <WholeScreen>{null}</WholeScreen>;
+  return (
+    <LedgerContext value={ledger}>
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.ground } }}>
+        <Stack.Protected guard={ledger !== null}>
+          {PAGES.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
+          {EDITORS.map((name) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              options={{ animation: 'slide_from_bottom', animationDuration: 250, gestureEnabled: false }}
+            />
+          ))}
+        </Stack.Protected>
+        <Stack.Protected guard={isLoaded && ledger === null}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isLoaded}>
+          <Stack.Screen name="sign-in" />
+        </Stack.Protected>
+      </Stack>
+    </LedgerContext>
+  );
+}

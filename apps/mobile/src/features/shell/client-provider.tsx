@@ -1,0 +1,62 @@
+import { openClient } from '@expat/client';
+import { useEffect, useState, type ReactNode } from 'react';
+import { SWRConfig } from 'swr';
+import { ClientContext, type OpenDevice } from '@/data/client-context';
+import { watchConnectivity } from '@/platform/connectivity';
+import { openDevice } from '@/platform/device';
+import { claimDatabase, reclaimDatabase } from '@/platform/single-tab';
+import { Button } from '@/ui/button';
+import { EmptyState, WholeScreen } from '@/ui/empty-state';
+
+type Opening =
+  | { status: 'opening' | 'in-another-tab' }
+  | { status: 'failed'; error: Error }
+  | { status: 'open'; opened: OpenDevice };
+
+const OWN_CACHE = { provider: () => new Map() };
+
+async function open(onLost: () => void): Promise<OpenDevice> {
+  await claimDatabase(onLost);
+  const device = await openDevice();
+  return { device, client: await openClient(device) };
+}
+
+function OpenClient({ opened, children }: { opened: OpenDevice; children: ReactNode }) {
+  const { client } = opened;
+  useEffect(() => client.startSyncing(), [client]);
+  useEffect(() => watchConnectivity((isConnected) => client.networkChanged(isConnected)), [client]);
+  return (
+    <ClientContext value={opened}>
+      <SWRConfig value={OWN_CACHE}>{children}</SWRConfig>
+    </ClientContext>
+  );
+}
+
+/** Opens the device's database, and keeps it in sync while the app runs. */
+export function ClientProvider({ children }: { children: ReactNode }) {
+  const [opening, setOpening] = useState<Opening>({ status: 'opening' });
+  useEffect(() => {
+    const settle = (next: Opening) =>
+      setOpening((current) => (current.status === 'opening' ? next : current));
+    open(() => setOpening({ status: 'in-another-tab' })).then(
+      (opened) => settle({ status: 'open', opened }),
+      (error: unknown) => settle({ status: 'failed', error: error as Error }),
+    );
+  }, []);
+
+  if (opening.status === 'failed') throw opening.error;
+  if (opening.status === 'open') return <OpenClient opened={opening.opened}>{children}</OpenClient>;
+  return (
+    <WholeScreen>
+      {opening.status === 'in-another-tab' && (
+        <EmptyState
+          icon="info"
+          title="Open in another tab"
+          message="Expat Money works in one tab at a time. Everything you saved is there."
+        >
+          <Button label="Use it here" onPress={reclaimDatabase} />
+        </EmptyState>
+      )}
+    </WholeScreen>
+  );
+}

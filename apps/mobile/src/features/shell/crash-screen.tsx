@@ -1,0 +1,13 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { Button } from '@/ui/button';
+import { EmptyState, WholeScreen } from '@/ui/empty-state';
+
+export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+  return (
+    <WholeScreen>
+      <EmptyState icon="alert" title="Something went wrong" message={error.message}>
+        <Button label="Try again" onPress={() => void retry()} />
+      </EmptyState>
+    </WholeScreen>
+  );
+}

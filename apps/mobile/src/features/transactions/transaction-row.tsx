@@ -1,0 +1,105 @@
+import type { CategoryView, SyncMark, TransactionView } from '@expat/client';
+import { enteredAmount, formatMoney, formatRelativeDay } from '@expat/core';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { useCategory, useLedger } from '@/data/ledger-context';
+import { CategoryTile } from '@/ui/category-tile';
+import { DualAmountText } from '@/ui/dual-amount';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { TYPE_LABELS } from './type-labels';
+
+const SAVINGS_LOOK = { icon: 'piggy', color: 'teal' };
+/** For the moment between a row's arrival and its category's. */
+const PLAIN_LOOK = { icon: 'shapes', color: 'gray' };
+const SAVINGS_DETAILS = { income: 'Set aside', elsewhere: 'Saved from elsewhere' };
+
+export function transactionTitle(transaction: TransactionView, category: CategoryView | undefined): string {
+  return transaction.merchant ?? category?.name ?? TYPE_LABELS[transaction.type];
+}
+
+function details(transaction: TransactionView, category: CategoryView | undefined) {
+  const { type, savingsSource, merchant, currency, shown, note } = transaction;
+  const isThirdCurrency = currency !== 'USD' && currency !== shown.local.currency;
+  return [
+    type === 'refund' && 'Refund',
+    savingsSource ? SAVINGS_DETAILS[savingsSource] : merchant && category?.name,
+    isThirdCurrency && formatMoney(enteredAmount(transaction)),
+    note,
+  ];
+}
+
+function SyncMarker({ sync }: { sync: SyncMark }) {
+  if (sync.status === 'synced') return null;
+  const isRefused = sync.status === 'refused';
+  const tone = isRefused ? 'danger' : 'accent';
+  return (
+    <View style={styles.marker}>
+      <Icon name={isRefused ? 'alert' : 'pending'} size={14} tone={tone} />
+      <Text variant="caption" tone={tone}>
+        {isRefused ? 'Not synced' : 'Pending'}
+      </Text>
+    </View>
+  );
+}
+
+interface Props {
+  transaction: TransactionView;
+  showsDate?: boolean;
+  /** Offers screen readers what a swipe does. */
+  onDelete?: () => void;
+}
+
+const DELETE_ACTION = [{ name: 'delete', label: 'Delete' }];
+
+export function TransactionRow({ transaction, showsDate, onDelete }: Props) {
+  const { today } = useLedger();
+  const category = useCategory(transaction.categoryId);
+  const { type, shown } = transaction;
+  const isMoneyIn = type === 'income' || type === 'refund';
+  const subtitle = [
+    showsDate && formatRelativeDay(transaction.date, today),
+    ...details(transaction, category),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <Touchable
+      testID="transaction"
+      accessibilityActions={onDelete && DELETE_ACTION}
+      onAccessibilityAction={onDelete}
+      onPress={() => router.push(`/transaction/${transaction.id}`)}
+      style={styles.row}
+    >
+      <CategoryTile look={category ?? (type === 'savings' ? SAVINGS_LOOK : PLAIN_LOOK)} />
+      <View style={styles.texts}>
+        <Text numberOfLines={1}>{transactionTitle(transaction, category)}</Text>
+        <View style={styles.details}>
+          <SyncMarker sync={transaction.sync} />
+          {subtitle !== '' && (
+            <Text variant="caption" tone="muted" numberOfLines={1} style={styles.texts}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+      </View>
+      <DualAmountText amount={shown} plus={isMoneyIn} tone={isMoneyIn ? 'positive' : 'text'} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  texts: { flex: 1 },
+  details: { flexDirection: 'row', alignItems: 'center', gap: space.sm, overflow: 'hidden' },
+  marker: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

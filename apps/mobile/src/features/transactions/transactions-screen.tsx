@@ -1,0 +1,137 @@
+import type { TransactionFilter } from '@expat/client';
+import { daysOf, formatCount, formatMonthName, monthOf, type Totals } from '@expat/core';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLedger } from '@/data/ledger-context';
+import { useQuery } from '@/data/use-query';
+import { Button } from '@/ui/button';
+import { Figure } from '@/ui/dual-amount';
+import { EmptyState } from '@/ui/empty-state';
+import { Group } from '@/ui/group';
+import { MonthSwitcher } from '@/ui/month-switcher';
+import { Row } from '@/ui/row';
+import { SearchField } from '@/ui/search-field';
+import { LargeTitle, pageColumn, TabFrame } from '@/ui/tab-screen';
+import { space } from '@/ui/theme';
+import { SyncNotices } from '../sync/sync-notices';
+import { useIsLoadingHistory } from '../sync/sync-status';
+import { AddButton } from './add-button';
+import { FilterChips } from './filter-chips';
+import { groupByDay } from './list-items';
+import { TransactionList } from './transaction-list';
+import { useListFilter } from './use-list-filter';
+
+const FIRST_PAGE = 60;
+
+/** The rows loaded so far, which double each time the list nears their end, and the totals of all that match. */
+function useMatches(filter: TransactionFilter) {
+  const filterKey = JSON.stringify(filter);
+  const [paging, setPaging] = useState({ filterKey, limit: FIRST_PAGE });
+  const limit = paging.filterKey === filterKey ? paging.limit : FIRST_PAGE;
+  const matches = useQuery(['transactions', filterKey, limit], async (queries) => {
+    const [rows, summary] = await Promise.all([queries.transactions(filter, limit), queries.summary(filter)]);
+    const [newest, oldest] = [rows[0], rows.at(-1)];
+    const days =
+      newest && oldest
+        ? await queries.dailyTotals({ ...filter, days: { from: oldest.date, to: newest.date } })
+        : [];
+    return { rows, days, ...summary };
+  });
+  const items = useMemo(() => (matches ? groupByDay(matches.rows, matches.days) : []), [matches]);
+  const loadMore = () => {
+    if (matches?.rows.length === limit) setPaging({ filterKey, limit: limit * 2 });
+  };
+  return { matches, items, filterKey, loadMore };
+}
+
+function TotalsStrip({ totals }: { totals: Totals }) {
+  return (
+    <View style={styles.totals}>
+      <Figure label="Spent" amount={totals.spent} testID="list-spent" />
+      <Figure label="Income" amount={totals.income} testID="list-income" />
+      <Figure label="Saved" amount={totals.saved} testID="list-saved" />
+    </View>
+  );
+}
+
+export function TransactionsScreen() {
+  const { today } = useLedger();
+  const [filter, setFilter] = useListFilter();
+  const [typed, setTyped] = useState('');
+  const { month, type, categoryId } = filter;
+  const search = typed.trim() || undefined;
+  const days = search ? undefined : daysOf(month);
+  const { matches, items, filterKey, loadMore } = useMatches({ days, type, categoryId, search });
+  const span = useQuery(['date-span'], (queries) => queries.dateSpan());
+  const isLoading = useIsLoadingHistory(days?.from);
+
+  const isFiltered = type !== undefined || categoryId !== undefined;
+  const clearFilters = isFiltered && (
+    <Button
+      label="Clear filters"
+      kind="secondary"
+      onPress={() => setFilter({ type: undefined, categoryId: undefined })}
+    />
+  );
+  const header = (
+    <View style={[pageColumn, styles.header]}>
+      <FilterChips filter={filter} onChange={setFilter} />
+      <SyncNotices />
+      <Group>
+        {search ? (
+          <Row
+            title="All months"
+            value={matches && !isLoading ? formatCount(matches.count, 'result') : undefined}
+          />
+        ) : (
+          <MonthSwitcher
+            month={month}
+            first={monthOf(span?.from ?? today)}
+            last={monthOf(span && span.to > today ? span.to : today)}
+            onChange={(next) => setFilter({ month: next })}
+          />
+        )}
+        {isLoading ? (
+          <Row title="Loading older transactions…" tone="muted" />
+        ) : (
+          matches && <TotalsStrip totals={matches.totals} />
+        )}
+      </Group>
+      {matches?.count === 0 && !isLoading && (
+        <EmptyState
+          icon={search ? 'search' : 'list'}
+          title={search || isFiltered ? 'No matches' : `Nothing in ${formatMonthName(month)}`}
+          message={
+            search
+              ? 'Search looks at merchants and notes, in every month.'
+              : 'Add a transaction, or choose another month.'
+          }
+        >
+          {clearFilters}
+        </EmptyState>
+      )}
+    </View>
+  );
+
+  return (
+    <TabFrame floating={<AddButton />}>
+      <View style={[pageColumn, styles.top]}>
+        <LargeTitle title="Transactions" />
+        <SearchField label="Search all months" value={typed} onChange={setTyped} />
+      </View>
+      <TransactionList items={items} filterKey={filterKey} header={header} onEndReached={loadMore} />
+    </TabFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { gap: space.sm, paddingBottom: space.sm },
+  header: { gap: space.sm },
+  totals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 12,
+    paddingHorizontal: space.md,
+    paddingVertical: 12,
+  },
+});

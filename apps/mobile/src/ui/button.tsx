@@ -1,0 +1,77 @@
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { radius, space, useColors, type Colors, type Tone } from './theme';
+import { Touchable } from './touchable';
+
+const KINDS = {
+  primary: { fill: 'accentFill', tone: 'onFill' },
+  secondary: { fill: 'accentSoft', tone: 'accent' },
+  neutral: { fill: 'fill', tone: 'text' },
+  destructive: { fill: 'dangerFill', tone: 'onFill' },
+  plain: { fill: undefined, tone: 'accent' },
+} as const satisfies Record<string, { fill: keyof Colors | undefined; tone: Tone }>;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  kind?: keyof typeof KINDS;
+  icon?: IconName;
+  busy?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({ label, onPress, kind = 'primary', icon, busy, disabled, style }: ButtonProps) {
+  const colors = useColors();
+  const { fill, tone } = KINDS[kind];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled}
+      onPress={busy ? undefined : onPress}
+      style={[styles.button, fill && { backgroundColor: colors[fill] }, style]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[tone]} />
+      ) : (
+        icon && <Icon name={icon} tone={tone} />
+      )}
+      <Text variant="headline" tone={tone} centered style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface IconButtonProps {
+  /** Read by screen readers in place of the icon. */
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  tone?: Tone;
+  disabled?: boolean;
+}
+
+export function IconButton({ label, icon, onPress, tone = 'accent', disabled }: IconButtonProps) {
+  return (
+    <Touchable aria-label={label} onPress={onPress} disabled={disabled} style={styles.iconButton}>
+      <Icon name={icon} size={24} tone={tone} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.group,
+  },
+  label: { flexShrink: 1 },
+  iconButton: { alignItems: 'center', borderRadius: radius.round },
+});

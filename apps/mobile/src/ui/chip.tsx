@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './icon';
+import { Text } from './text';
+import { radius, useColors } from './theme';
+import { Touchable } from './touchable';
+
+interface Props {
+  text: string;
+  /** For screen readers, where the text alone doesn't say what the chip is for. */
+  label?: string;
+  onPress: () => void;
+  selected?: boolean;
+  leading?: ReactNode;
+  /** Shows that a tap opens a list of choices. */
+  opens?: boolean;
+}
+
+export function Chip({ text, label, onPress, selected, leading, opens }: Props) {
+  const colors = useColors();
+  const tone = selected ? 'onFill' : 'text';
+  return (
+    <Touchable aria-label={label ?? text} onPress={onPress} style={styles.target}>
+      <View style={[styles.chip, { backgroundColor: selected ? colors.accentFill : colors.fill }]}>
+        {leading}
+        <Text variant="label" tone={tone} numberOfLines={1} style={styles.text}>
+          {text}
+        </Text>
+        {opens && <Icon name="down" size={16} tone={tone} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { maxWidth: 220, borderRadius: radius.round },
+  chip: {
+    minHeight: 34,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 12,
+    borderRadius: radius.round,
+  },
+  text: { flexShrink: 1 },
+});

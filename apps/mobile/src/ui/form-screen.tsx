@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { RevealContext } from './field-error';
+import { FailureNotice } from './notice';
+import { Text } from './text';
+import { space, TOUCH_TARGET, useColors, width } from './theme';
+import { useReveal } from './use-reveal';
+
+/** Goes back, or Home if this screen was opened from a link. */
+export function leaveScreen(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+interface Props {
+  /** Without a title there is no bar, and no way back. */
+  title?: string;
+  /** An editor is closed, where a page is gone back from. */
+  leave?: 'back' | 'close';
+  accessory?: ReactNode;
+  /** Stays in view, above the keyboard. */
+  footer?: ReactNode;
+  /** Why the footer's action failed. */
+  failure?: string;
+  children: ReactNode;
+}
+
+/** A screen outside the tabs: a bar, one scrolling column, and a footer. */
+export function FormScreen({ title, leave = 'back', accessory, footer, failure, children }: Props) {
+  const insets = useSafeAreaInsets();
+  const { scrollProps, reveal } = useReveal();
+  const frame = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: insets.bottom,
+  };
+  return (
+    <View role="main" style={[styles.fill, frame, { backgroundColor: useColors().ground }]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {title && (
+          <View style={[styles.column, styles.bar]}>
+            <IconButton label={leave === 'back' ? 'Back' : 'Cancel'} icon={leave} onPress={leaveScreen} />
+            <Text role="heading" variant="headline" centered numberOfLines={1} style={styles.fill}>
+              {title}
+            </Text>
+            <View style={styles.accessory}>{accessory}</View>
+          </View>
+        )}
+        <ScrollView
+          {...scrollProps}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.column, styles.content]}
+        >
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </ScrollView>
+        {(footer ?? failure) && (
+          <View style={[styles.column, styles.footer]}>
+            <FailureNotice message={failure} />
+            {footer}
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: width.form, alignSelf: 'center', paddingHorizontal: space.md },
+  bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm, paddingVertical: space.xs },
+  accessory: { minWidth: TOUCH_TARGET },
+  content: { gap: space.md, paddingTop: space.xs, paddingBottom: space.md },
+  footer: { gap: space.sm, paddingTop: space.sm, paddingBottom: 12 },
+});

@@ -1,0 +1,67 @@
+import type { LucideIcon } from 'lucide-react-native';
+import alert from 'lucide-react-native/icons/circle-alert';
+import back from 'lucide-react-native/icons/chevron-left';
+import backspace from 'lucide-react-native/icons/delete';
+import check from 'lucide-react-native/icons/check';
+import clear from 'lucide-react-native/icons/circle-x';
+import close from 'lucide-react-native/icons/x';
+import down from 'lucide-react-native/icons/chevron-down';
+import exchange from 'lucide-react-native/icons/arrow-left-right';
+import forward from 'lucide-react-native/icons/chevron-right';
+import globe from 'lucide-react-native/icons/globe';
+import hide from 'lucide-react-native/icons/eye-off';
+import home from 'lucide-react-native/icons/house';
+import info from 'lucide-react-native/icons/info';
+import list from 'lucide-react-native/icons/receipt-text';
+import offline from 'lucide-react-native/icons/cloud-off';
+import pending from 'lucide-react-native/icons/cloud-upload';
+import plus from 'lucide-react-native/icons/plus';
+import refresh from 'lucide-react-native/icons/refresh-cw';
+import search from 'lucide-react-native/icons/search';
+import settings from 'lucide-react-native/icons/settings';
+import show from 'lucide-react-native/icons/eye';
+import synced from 'lucide-react-native/icons/cloud-check';
+import tag from 'lucide-react-native/icons/tag';
+import target from 'lucide-react-native/icons/target';
+import trash from 'lucide-react-native/icons/trash-2';
+import user from 'lucide-react-native/icons/user-round';
+import wallet from 'lucide-react-native/icons/wallet';
+import { useColors, type Tone } from './theme';
+
+// Imported one by one, since the package's index would put thousands of icons in the bundle.
+const ICONS = {
+  alert,
+  back,
+  backspace,
+  check,
+  clear,
+  close,
+  down,
+  exchange,
+  forward,
+  globe,
+  hide,
+  home,
+  info,
+  list,
+  offline,
+  pending,
+  plus,
+  refresh,
+  search,
+  settings,
+  show,
+  synced,
+  tag,
+  target,
+  trash,
+  user,
+  wallet,
+} satisfies Record<string, LucideIcon>;
+
+export type IconName = keyof typeof ICONS;
+
+export function Icon({ name, size = 22, tone = 'text' }: { name: IconName; size?: number; tone?: Tone }) {
+  const Glyph = ICONS[name];
+  return <Glyph aria-hidden size={size} color={useColors()[tone]} />;
+}

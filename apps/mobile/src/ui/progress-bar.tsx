@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, useColors } from './theme';
+
+interface Props {
+  label: string;
+  /** From 0 to 1. More shows as full. */
+  fraction: number;
+  fill?: 'accentFill' | 'warningFill' | 'dangerFill';
+}
+
+function percent(fraction: number): number {
+  return Math.round(100 * Math.min(Math.max(fraction, 0), 1));
+}
+
+export function ProgressBar({ label, fraction, fill = 'accentFill' }: Props) {
+  const colors = useColors();
+  return (
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuenow={percent(fraction)}
+      style={[styles.track, { backgroundColor: colors.fill }]}
+    >
+      <View style={[styles.bar, { width: `${percent(fraction)}%`, backgroundColor: colors[fill] }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { height: 8, borderRadius: radius.round },
+  bar: { height: 8, borderRadius: radius.round },
+});

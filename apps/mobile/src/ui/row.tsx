@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { space, type Tone } from './theme';
+import { Touchable } from './touchable';
+
+interface RowProps {
+  title: string;
+  subtitle?: string;
+  value?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  tone?: Tone;
+  onPress?: () => void;
+  /** Shows that a tap leads somewhere. */
+  opens?: boolean;
+  /** Makes the row one of a set of choices. */
+  checked?: boolean;
+}
+
+export function Row({
+  title,
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing,
+  tone,
+  onPress,
+  opens,
+  checked,
+}: RowProps) {
+  const content = (
+    <>
+      {icon ? <Icon name={icon} tone={tone ?? 'accent'} /> : leading}
+      <View style={styles.texts}>
+        <View style={styles.line}>
+          <Text tone={tone} style={styles.shrinks}>
+            {title}
+          </Text>
+          {value && (
+            <Text tone="muted" style={styles.shrinks}>
+              {value}
+            </Text>
+          )}
+        </View>
+        {subtitle && (
+          <Text variant="caption" tone="muted">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {trailing}
+      {checked !== undefined && (
+        <View style={styles.check}>{checked && <Icon name="check" tone="accent" />}</View>
+      )}
+      {opens && <Icon name="forward" size={18} tone="muted" />}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      role={checked === undefined ? 'button' : 'radio'}
+      aria-checked={checked}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  texts: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
+  shrinks: { flexShrink: 1 },
+  check: { width: 22 },
+});

@@ -1,0 +1,91 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { FieldError } from './field-error';
+import { Text } from './text';
+import { space, TOUCH_TARGET, type, useColors } from './theme';
+
+export interface InputProps extends TextInputProps {
+  label: string;
+  ref?: Ref<TextInput>;
+}
+
+/** A bare input in the theme's colours. The field around it shows the focus. */
+export function Input({ label, style, ...props }: InputProps) {
+  const colors = useColors();
+  return (
+    <TextInput
+      aria-label={label}
+      maxFontSizeMultiplier={2}
+      placeholderTextColor={colors.muted}
+      {...props}
+      style={[styles.input, { color: colors.text }, style]}
+    />
+  );
+}
+
+interface FieldProps {
+  label: string;
+  error?: string;
+  isFocused?: boolean;
+  children: ReactNode;
+}
+
+/** A form row: a label, a control, and its error beneath. */
+export function Field({ label, error, isFocused, children }: FieldProps) {
+  return (
+    <View style={styles.field}>
+      <View style={styles.line}>
+        <Text aria-hidden tone={isFocused ? 'accent' : 'text'} style={styles.label}>
+          {label}
+        </Text>
+        {children}
+      </View>
+      <FieldError message={error} style={styles.error} />
+    </View>
+  );
+}
+
+export function TextField({
+  error,
+  trailing,
+  onFocus,
+  ...props
+}: InputProps & { error?: string; trailing?: ReactNode }) {
+  const [isFocused, setFocused] = useState(false);
+  return (
+    <Field label={props.label} error={error} isFocused={isFocused}>
+      <Input
+        aria-invalid={error !== undefined}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={() => setFocused(false)}
+        {...props}
+      />
+      {trailing}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: space.md },
+  line: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+  label: { minWidth: 80, maxWidth: '55%' },
+  error: { paddingTop: 0, paddingBottom: space.sm },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    paddingVertical: 11,
+    fontSize: type.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

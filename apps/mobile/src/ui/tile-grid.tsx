@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+import { CategoryTile, type TileLook } from './category-tile';
+import { Group } from './group';
+import { Text } from './text';
+import { radius, space, useColors } from './theme';
+import { Touchable } from './touchable';
+
+interface Props {
+  label: string;
+  choices: readonly { value: string; label: string; look: TileLook }[];
+  value: string | null;
+  /** Names under the tiles. Without them the grid gets a title. */
+  showsLabels?: boolean;
+  error?: string;
+  onChange: (value: string) => void;
+}
+
+/** One tile to choose out of several, all in view. */
+export function TileGrid({ label, choices, value, showsLabels, error, onChange }: Props) {
+  const colors = useColors();
+  return (
+    <Group title={showsLabels ? undefined : label} error={error}>
+      <View role="radiogroup" aria-label={label} style={styles.grid}>
+        {choices.map((choice) => {
+          const isChosen = choice.value === value;
+          return (
+            <Touchable
+              key={choice.value}
+              role="radio"
+              aria-label={choice.label}
+              aria-checked={isChosen}
+              onPress={() => onChange(choice.value)}
+              style={[
+                styles.cell,
+                showsLabels && styles.labelled,
+                isChosen && { borderColor: colors.accent, backgroundColor: colors.accentSoft },
+              ]}
+            >
+              <CategoryTile look={choice.look} size={32} />
+              {showsLabels && (
+                <Text
+                  variant="caption"
+                  tone={isChosen ? 'accent' : 'text'}
+                  centered
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={1.4}
+                  style={styles.label}
+                >
+                  {choice.label}
+                </Text>
+              )}
+            </Touchable>
+          );
+        })}
+      </View>
+    </Group>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', padding: space.xs },
+  cell: {
+    width: '20%',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: 2,
+    paddingVertical: 6,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: radius.control,
+  },
+  labelled: { width: '25%', paddingBottom: space.xs },
+  label: { maxWidth: '100%' },
+});
