@@ -53,14 +53,12 @@ test.each([
   expect(parseAmount(typed, currency)).toEqual({ ok: false, error: expect.stringContaining(cause) });
 });
 
-const anyMoney = fc
-  .constantFrom(...CURRENCY_CODES)
-  .chain((currency) =>
-    fc.record({
-      minor: fc.integer({ min: 1, max: 99_999_999 * minorPerUnit(currency) }),
-      currency: fc.constant(currency),
-    }),
-  );
+const anyMoney = fc.constantFrom(...CURRENCY_CODES).chain((currency) =>
+  fc.record({
+    minor: fc.integer({ min: 1, max: 99_999_999 * minorPerUnit(currency) }),
+    currency: fc.constant(currency),
+  }),
+);
 
 test('every amount reads back as it was shown, and with the marks swapped as in Germany', () => {
   fc.assert(

@@ -70,8 +70,11 @@ export function storedAmountIn(row: Priced, currency: Currency): Money | undefin
 export function amountIn(book: RateBook, row: Priced, currency: Currency): Money | undefined {
   const stored = storedAmountIn(row, currency);
   if (stored) return stored;
-  const pair = ratesOn(book, row.rateDate, 'USD', currency, row.rateRevision);
-  return pair && convert(enteredAmount(row), row.rateToUsdE8, currency, pair.toE8);
+  // A row from before the currency was first quoted takes that first quote, or it would drop out of the totals.
+  const rateE8 =
+    ratesOn(book, row.rateDate, 'USD', currency, row.rateRevision)?.toE8 ??
+    book.snapshots.find(({ quotesE8 }) => currency in quotesE8)?.quotesE8[currency];
+  return rateE8 === undefined ? undefined : convert(enteredAmount(row), row.rateToUsdE8, currency, rateE8);
 }
 
 export function hasStaleRate(row: Priced): boolean {

@@ -11,12 +11,9 @@ export interface Problem {
 /** What the rules need to know beyond the record itself. */
 export interface RuleContext {
   userId: string;
-  /** The user's today on a device. The server passes its own plus `SERVER_SLACK_DAYS`. */
+  /** By the clock of whoever is checking: the device's day, or the server's in UTC. */
   today: Day;
 }
-
-/** Covers every time zone, and a device clock that is up to a day fast. */
-export const SERVER_SLACK_DAYS = 2;
 
 type FieldOf<Fields> = keyof Fields & string;
 

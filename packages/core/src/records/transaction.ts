@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { addYears, DaySchema, type Day } from '../calendar/day';
+import { addDays, addYears, DaySchema, type Day } from '../calendar/day';
 import { CurrencySchema } from '../money/currency';
 import { AMOUNT_TOO_LARGE, isWithinCap } from '../money/money';
 import { enteredAmount, isPricedConsistently, type Priced } from '../rates/pricing';
@@ -78,6 +78,9 @@ export function dateProblem(type: TransactionType, date: Day, today: Day): Probl
   return { field: 'date', message };
 }
 
+/** Only the editor holds a date to the day. A row from Tokyo's tomorrow must still be restored in Mexico City. */
+const SLACK_DAYS = 2;
+
 function pricingProblem(row: Priced): Problem | undefined {
   if (!isWithinCap(enteredAmount(row))) return { field: 'amountMinor', message: AMOUNT_TOO_LARGE };
   if (isPricedConsistently(row)) return undefined;
@@ -108,12 +111,11 @@ export const transactionType: RecordType<Transaction> = {
   fixed: ['source', 'createdAtMs'],
   filing: { categoryKind: (row) => CATEGORY_KIND_OF[row.type] },
   check(_id, row, changed, { today }) {
-    // A row from Tokyo's tomorrow must still take a new note on a phone in Mexico City.
     const isRedated = changed.date !== undefined || changed.type !== undefined;
     return (
       classificationProblem(row) ??
       pricingProblem(row) ??
-      (isRedated ? dateProblem(row.type, row.date, today) : undefined)
+      (isRedated ? dateProblem(row.type, row.date, addDays(today, SLACK_DAYS)) : undefined)
     );
   },
 };

@@ -58,7 +58,7 @@ test.each([
   ['an amount over the cap', createWith({ amountMinor: 100_000_000 }), '99,999,999'],
   ['a made-up dollar amount', createWith({ amountUsdMinor: 1 }), "don't follow"],
   ['an unsupported currency', createWith({ currency: 'XXX' }), 'supported currency'],
-  ['a future expense', createWith({ date: '2027-03-11' }), 'Only savings'],
+  ['a future expense', createWith({ date: '2027-03-13' }), 'Only savings'],
   ['30 February', createWith({ date: '2027-02-30' }), 'real date'],
   ['a NUL in the merchant', createWith({ merchant: 'a\0' }), "can't be saved"],
   ['an unknown field', createWith({ color: 'red' }), 'no field "color"'],

@@ -54,7 +54,7 @@ export const PullReplySchema = v.object({
   /** Opaque. The next pull sends it back. */
   cursor: v.string(),
   more: v.boolean(),
-  /** With this page, the device holds every write up to this version. It is 0 until the first load ends. */
+  /** The user's latest version. Once `more` is false, the device holds every write up to it. */
   version: VersionSchema,
   /**
    * Null once the first load has ended. Until then the device holds all small kinds of record, and all

@@ -1,6 +1,6 @@
 import { OTHER_CATEGORY_ID, type Category } from '../records/category';
-import { KINDS, recordType, type Fields, type Kind } from '../records/kinds';
-import type { Change } from './change';
+import { KINDS, recordType, type Fields, type Kind, type Stored } from '../records/kinds';
+import { editChanges, type Change } from './change';
 
 export interface RowKey {
   kind: Kind;
@@ -45,6 +45,15 @@ export function mergeChange(row: Row | undefined, change: Change): Row | undefin
       return isCurrent ? { kind, id, generation: change.generation, fields: null } : row;
     }
   }
+}
+
+/** The changes that turn one state of a row into another. */
+export function changesBetween(from: Row | undefined, to: Row | undefined): Change[] {
+  if (!to) return [];
+  const { kind, id, generation, fields } = to;
+  if (!fields) return from?.fields ? [{ op: 'delete', kind, id, generation }] : [];
+  if (!from?.fields) return [{ op: 'create', kind, id, generation, fields }];
+  return editChanges(kind, { ...from.fields, id } as Stored<Kind>, fields);
 }
 
 export function categoryKeyOf(fields: Fields | null): RowKey | undefined {
