@@ -6,6 +6,7 @@ import type {
   DayRange,
   DualAmount,
   RateBook,
+  RowKey,
   Snapshot,
   Stored,
   Totals,
@@ -31,9 +32,9 @@ export interface ClientState {
   completeAfter: Day | null;
   /** Whether the last attempt reached the server. Null before the first one ends. */
   online: boolean | null;
-  syncing: boolean;
   blocked: SyncBlock | null;
-  lastSyncedAtMs: number | null;
+  /** Why the last attempt failed, if not for want of a connection. */
+  failure: string | null;
   /** Records with changes that the server has yet to accept, refused ones aside. */
   pendingCount: number;
   refusedCount: number;
@@ -75,9 +76,7 @@ export interface KnownMerchant {
   currency: Currency;
 }
 
-export interface Refusal {
-  kind: Change['kind'];
-  id: string;
+export interface Refusal extends RowKey {
   reason: string;
 }
 
@@ -98,8 +97,6 @@ export interface Queries {
   summary(filter: TransactionFilter): Promise<Summary>;
   /** Totals for each day that has a match. */
   dailyTotals(filter: TransactionFilter): Promise<{ date: Day; totals: Totals }[]>;
-  /** Spending less refunds in each category that has any, largest first. */
-  spendingByCategory(days: DayRange): Promise<{ categoryId: string; spent: DualAmount }[]>;
   /** The first and last dates of any transaction, or null if there is none. */
   dateSpan(): Promise<DayRange | null>;
   /**
@@ -122,7 +119,7 @@ export type SignInMethod =
 
 /** Failures are thrown as `ClientError`, whose message is fit to show. */
 export interface Client {
-  state(): ClientState;
+  state: () => ClientState;
   subscribe(listener: (topic: Topic) => void): () => void;
   queries: Queries;
   today(): Day;
@@ -132,8 +129,10 @@ export interface Client {
    * the network. Changing a refused record is how it is fixed: the refused changes are sent again with it.
    */
   commit(changes: readonly Change[]): Promise<void>;
+  /** Sends a record's refused changes again as they are. */
+  resendRefused(record: RowKey): Promise<void>;
   /** Gives up a record's refused changes, and shows it as the server has it. */
-  discardRefused(record: Pick<Refusal, 'kind' | 'id'>): Promise<void>;
+  discardRefused(record: RowKey): Promise<void>;
   declineRepricing(): Promise<void>;
 
   /** One round of push and pull. It resolves either way, and leaves the outcome in `state()`. */

@@ -1,3 +1,4 @@
 export type * from './client-api';
 export * from './client-error';
 export type * from './ports';
+export * from './open-client';

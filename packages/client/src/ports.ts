@@ -24,7 +24,7 @@ export interface Device {
   /** The IANA zone, read afresh each time. */
   timeZone(): string;
   /** A random lower-case UUID. */
-  newId(): string;
+  newId: () => string;
   /** The content of `@expat/core/rates.json`. It is large, so it is asked for only when the database lacks it. */
   loadRateBundle(): Promise<{ snapshots: unknown }>;
 }

@@ -1,0 +1,45 @@
+import bundle from '@expat/core/rates.json';
+import sqlite from 'node-sqlite3-wasm';
+import { randomUUID } from 'node:crypto';
+import type { Device, SecretStore, SqlDriver, SqlValue } from '../ports';
+
+export interface NodeDatabase extends SqlDriver {
+  close(): void;
+}
+
+/** Without a path the database lives in memory. */
+export function openNodeDatabase(path?: string): NodeDatabase {
+  const database = new sqlite.Database(path);
+  return {
+    exec: (sql) => new Promise((resolve) => resolve(database.exec(sql))),
+    // The library keys values by column name. An object lists integer-like names first and merges twins, so queries avoid both.
+    query: (sql, params) =>
+      new Promise((resolve) =>
+        resolve(database.all(sql, [...params]).map((row) => Object.values(row) as SqlValue[])),
+      ),
+    close: () => database.close(),
+  };
+}
+
+export function secretsInMemory(): SecretStore {
+  let held: string | null = null;
+  return {
+    read: () => Promise.resolve(held),
+    write: (secret) => Promise.resolve(void (held = secret)),
+    clear: () => Promise.resolve(void (held = null)),
+  };
+}
+
+/** A device for tests, the simulation, the demo and benchmarks. */
+export function nodeDevice(parts: Partial<Device> = {}): Device {
+  return {
+    database: parts.database ?? openNodeDatabase(),
+    secrets: secretsInMemory(),
+    fetch,
+    nowMs: Date.now,
+    timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+    newId: randomUUID,
+    loadRateBundle: () => Promise.resolve(bundle),
+    ...parts,
+  };
+}

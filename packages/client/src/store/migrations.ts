@@ -1,0 +1,68 @@
+import { ClientError } from '../client-error';
+import type { SqlDriver } from '../ports';
+
+/** A database at version N has had the first N. Columns are named as the fields in `core` are. */
+const MIGRATIONS = [
+  `
+  create table meta (id integer primary key check (id = 1), json text not null);
+
+  create table profiles (
+    id text primary key, generation integer not null,
+    countryCode text not null, localCurrency text not null, monthlyIncomeUsdMinor integer,
+    savingsGoal text not null, timeZone text not null, createdAtMs integer not null);
+
+  create table categories (
+    id text primary key, generation integer not null,
+    name text not null, icon text not null, color text not null, kind text not null, archived text not null);
+
+  create table transactions (
+    id text primary key, generation integer not null,
+    type text not null, categoryId text, savingsSource text,
+    amountMinor integer not null, currency text not null, date text not null,
+    rateToUsdE8 integer not null, amountUsdMinor integer not null,
+    localCurrency text not null, localRateE8 integer not null, amountLocalMinor integer not null,
+    rateDate text not null, rateRevision integer not null,
+    merchant text, note text, source text not null, createdAtMs integer not null,
+    -- Derived on each write. shownMinor is the amount in the profile's present local currency.
+    shownMinor integer not null, merchantKey text, noteKey text, hasStaleRate integer not null);
+
+  -- Lists, totals, search and suggestions all read this one index, and only the rows on screen come from the table.
+  create index transactions_by_date on transactions
+    (date, createdAtMs, type, savingsSource, shownMinor, amountUsdMinor, merchantKey, noteKey, categoryId);
+  create index transactions_with_stale_rate on transactions (rateDate, date) where hasStaleRate;
+
+  create view ledger_lines as
+    select date, type, savingsSource, categoryId, merchantKey, noteKey, shownMinor as localMinor, amountUsdMinor as usdMinor
+    from transactions;
+
+  create table tombstones (kind text, id text, generation integer not null, primary key (kind, id)) without rowid;
+
+  -- A change is pending until it has an acceptedVersion or a refusal.
+  create table outbox (
+    seq integer primary key, mutationId text not null, kind text not null, id text not null, change text not null,
+    acceptedVersion integer, refusal text);
+  create index outbox_by_row on outbox (id);
+
+  -- The server's state of each row that the outbox touches. It is null for a row that the server has never had.
+  create table shadows (id text, kind text, row text, primary key (id, kind)) without rowid;
+
+  create table snapshots (
+    date text, revision integer, source text not null, quotesE8 text not null, primary key (date, revision)) without rowid;
+  `,
+];
+
+export async function migrate(database: SqlDriver): Promise<void> {
+  const version = Number((await database.query('pragma user_version', []))[0]?.[0]);
+  if (version > MIGRATIONS.length) {
+    throw new ClientError(
+      'storage',
+      'The data on this device is from a newer version of the app. Update the app to open it.',
+    );
+  }
+  // Deleted rows are overwritten, and 32 MB of cache holds the main index of 300,000 transactions.
+  await database.exec('pragma secure_delete = on; pragma cache_size = -32000; pragma temp_store = memory');
+  for (const [index, migration] of MIGRATIONS.entries()) {
+    if (index >= version)
+      await database.exec(`begin; ${migration}; pragma user_version = ${index + 1}; commit`);
+  }
+}

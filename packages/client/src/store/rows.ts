@@ -1,0 +1,116 @@
+import {
+  fieldsOf,
+  KINDS,
+  movesOnDelete,
+  recordType,
+  refileOrphan,
+  rowKeyText,
+  type Kind,
+  type Row,
+  type RowKey,
+  type Transaction,
+} from '@expat/core';
+import type { SqlValue } from '../ports';
+import { DERIVED_COLUMNS, derivedValues, reshow, shownCurrency } from './derived';
+import { insertRows, LIST } from './sql';
+import type { Reader, Writer } from './store';
+import { columnsOf, decodeRecord, encodeRecord, TABLES } from './tables';
+
+export function idList(keys: readonly RowKey[]): string {
+  return JSON.stringify(keys.map(({ id }) => id));
+}
+
+/** The records and tombstones with these keys, by `rowKeyText`. */
+export async function loadRows(reader: Reader, keys: readonly RowKey[]): Promise<Map<string, Row>> {
+  const rows = new Map<string, Row>();
+  for (const kind of KINDS) {
+    const ofKind = keys.filter((key) => key.kind === kind);
+    if (ofKind.length === 0) continue;
+    const live = await reader.all<SqlValue[]>(
+      `select ${columnsOf(kind)} from ${TABLES[kind].name} where id in ${LIST}`,
+      [idList(ofKind)],
+    );
+    for (const record of live.map((values) => decodeRecord(kind, values))) {
+      rows.set(rowKeyText({ kind, id: record.id }), {
+        kind,
+        id: record.id,
+        generation: record.generation,
+        fields: fieldsOf(kind, record),
+      });
+    }
+    if (live.length === ofKind.length) continue;
+    const deleted = await reader.all<[string, number]>(
+      `select id, generation from tombstones where kind = ? and id in ${LIST}`,
+      [kind, idList(ofKind)],
+    );
+    for (const [id, generation] of deleted)
+      rows.set(rowKeyText({ kind, id }), { kind, id, generation, fields: null });
+  }
+  return rows;
+}
+
+/** Removes every trace of rows that, it turns out, never were. */
+export async function forgetRows(writer: Writer, keys: readonly RowKey[]): Promise<void> {
+  for (const { kind, id } of keys) {
+    await writer.run(`delete from ${TABLES[kind].name} where id = ?`, [id]);
+    await writer.run('delete from tombstones where kind = ? and id = ?', [kind, id]);
+    writer.topics.add('records');
+  }
+}
+
+async function writeTombstones(writer: Writer, kind: Kind, rows: readonly Row[]): Promise<void> {
+  const categories = kind === 'category' ? await loadRows(writer, rows) : [];
+  for (const [, category] of categories) {
+    for (const move of movesOnDelete(category)) {
+      await writer.run(`update ${TABLES[move.kind].name} set categoryId = ? where categoryId = ?`, [
+        move.toCategoryId,
+        move.fromCategoryId,
+      ]);
+    }
+  }
+  await writer.run(`delete from ${TABLES[kind].name} where id in ${LIST}`, [idList(rows)]);
+  await insertRows(
+    writer,
+    'replace into tombstones',
+    rows.map(({ id, generation }) => [kind, id, generation]),
+  );
+}
+
+/** A row can come from the server under a category that this device has deleted and not yet sent. */
+async function refiled(writer: Writer, rows: readonly Row[]): Promise<Row[]> {
+  const deleted = new Map(
+    await writer.all<[string, number]>("select id, generation from tombstones where kind = 'category'"),
+  );
+  const read = (key: RowKey) =>
+    deleted.has(key.id) ? { ...key, generation: deleted.get(key.id) ?? 1, fields: null } : undefined;
+  return rows.map((row) => refileOrphan(row, read));
+}
+
+async function writeRecords(writer: Writer, kind: Kind, rows: readonly Row[]): Promise<void> {
+  const currency = await shownCurrency(writer);
+  const isTransaction = kind === 'transaction';
+  const values: SqlValue[][] = [];
+  for (const { id, generation, fields } of recordType(kind).filing ? await refiled(writer, rows) : rows) {
+    if (!fields) continue;
+    const derived = isTransaction ? await derivedValues(writer, fields as Transaction, currency) : [];
+    values.push([...encodeRecord(kind, id, generation, fields), ...derived]);
+  }
+  await insertRows(
+    writer,
+    `replace into ${TABLES[kind].name} (${columnsOf(kind)}${isTransaction ? `, ${DERIVED_COLUMNS}` : ''})`,
+    values,
+  );
+  await writer.run(`delete from tombstones where kind = ? and id in ${LIST}`, [kind, idList(rows)]);
+  if (kind === 'profile' && (await shownCurrency(writer)) !== currency) await reshow(writer);
+}
+
+/** Stores rows as given, and everything that follows from them. Each key may appear once. */
+export async function writeRows(writer: Writer, rows: readonly Row[]): Promise<void> {
+  for (const kind of KINDS) {
+    const live = rows.filter((row) => row.kind === kind && row.fields !== null);
+    const deleted = rows.filter((row) => row.kind === kind && row.fields === null);
+    if (live.length > 0) await writeRecords(writer, kind, live);
+    if (deleted.length > 0) await writeTombstones(writer, kind, deleted);
+  }
+  if (rows.length > 0) writer.topics.add('records');
+}

@@ -1,0 +1,30 @@
+import type { SqlDriver, SqlValue } from '../ports';
+
+/** Keeps the widest table's statement well under SQLite's 32,766 parameters. */
+const ROWS_PER_INSERT = 500;
+
+/** Runs statements. Rows come back as tuples, typed by the caller. */
+export interface Sql {
+  all<Row extends unknown[]>(text: string, params?: readonly SqlValue[]): Promise<Row[]>;
+  run(text: string, params?: readonly SqlValue[]): Promise<void>;
+}
+
+export function sqlOver(database: SqlDriver): Sql {
+  return {
+    all: <Row>(text: string, params: readonly SqlValue[] = []) =>
+      database.query(text, params) as Promise<Row[]>,
+    run: async (text, params = []) => void (await database.query(text, params)),
+  };
+}
+
+/** `x in ${LIST}` takes any number of values as one parameter, a JSON array. */
+export const LIST = '(select value from json_each(?))';
+
+/** `head` is everything before VALUES, such as `insert into t (a, b)`. */
+export async function insertRows(sql: Sql, head: string, rows: readonly SqlValue[][]): Promise<void> {
+  const tuple = `(${rows[0]?.map(() => '?').join(',')})`;
+  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+    const chunk = rows.slice(start, start + ROWS_PER_INSERT);
+    await sql.run(`${head} values ${chunk.map(() => tuple).join(',')}`, chunk.flat());
+  }
+}

@@ -1,0 +1,15 @@
+import { BUNDLE_REVISION } from '@expat/core';
+import { BLANK_META } from './meta';
+import { ratesChanged } from './snapshots';
+import type { Writer } from './store';
+
+/** Erases everything but the bundled rates. It goes by the database's own list of tables, so none can be forgotten. */
+export async function wipe(writer: Writer): Promise<void> {
+  const tables = await writer.all<[string]>(
+    "select name from sqlite_schema where type = 'table' and name not in ('meta', 'snapshots')",
+  );
+  for (const [name] of tables) await writer.run(`delete from ${name}`);
+  await writer.run('delete from snapshots where revision > ?', [BUNDLE_REVISION]);
+  writer.meta = { ...BLANK_META, hasRateBundle: writer.meta.hasRateBundle };
+  ratesChanged(writer);
+}

@@ -1,0 +1,41 @@
+import { applyChanges, rowKeyText, rowsNeeded, type Change, type Day } from '@expat/core';
+import { ClientError } from '../client-error';
+import { loadRows, writeRows } from '../store/rows';
+import type { Writer } from '../store/store';
+import { enqueue, outboxChanged } from './outbox';
+import { resendChanged } from './refusals';
+import { saveShadows } from './replay';
+
+/** Checks changes, stores their rows and queues them. */
+export async function commitChanges(
+  writer: Writer,
+  changes: readonly Change[],
+  today: Day,
+  newId: () => string,
+): Promise<void> {
+  const { account, refusedCount } = writer.meta;
+  if (!account) throw new ClientError('unauthorized', 'Sign in first.');
+  const before = await loadRows(writer, rowsNeeded(changes));
+  const result = applyChanges(changes, (key) => before.get(rowKeyText(key)), {
+    userId: account.userId,
+    today,
+  });
+  if (!result.ok)
+    throw new ClientError('invalid_change', result.error.message, { field: result.error.field });
+
+  const { rows } = result.value;
+  const touched = new Set(rows.map(rowKeyText));
+  await saveShadows(
+    writer,
+    'ignore',
+    rows.map((row) => ({ kind: row.kind, id: row.id, row: before.get(rowKeyText(row)) })),
+  );
+  await writeRows(writer, rows);
+  await enqueue(
+    writer,
+    changes.filter((change) => touched.has(rowKeyText(change))),
+    newId,
+  );
+  if (refusedCount > 0) await resendChanged(writer, newId);
+  await outboxChanged(writer);
+}

@@ -1,0 +1,62 @@
+import { MAX_CHANGES_PER_PUSH, type Change, type Kind, type Mutation, type RowKey } from '@expat/core';
+import { insertRows } from '../store/sql';
+import type { Reader, Writer } from '../store/store';
+
+/** Small enough to upload within the time limit on a slow connection. One mutation may exceed it. */
+const PUSH_CHARACTERS = 250_000;
+const CHANGES_PER_MUTATION = 500;
+
+export const IS_PENDING = 'acceptedVersion is null and refusal is null';
+
+export async function rowKeysWhere(
+  reader: Reader,
+  condition: string,
+  params: (string | number)[] = [],
+): Promise<RowKey[]> {
+  const keys = await reader.all<[Kind, string]>(
+    `select distinct kind, id from outbox where ${condition}`,
+    params,
+  );
+  return keys.map(([kind, id]) => ({ kind, id }));
+}
+
+/** A big action is atomic on the device, and uploads as several mutations. */
+export async function enqueue(
+  writer: Writer,
+  changes: readonly Change[],
+  newId: () => string,
+): Promise<void> {
+  let mutationId = '';
+  const entries = changes.map((change, index) => {
+    if (index % CHANGES_PER_MUTATION === 0) mutationId = newId();
+    return [mutationId, change.kind, change.id, JSON.stringify(change)];
+  });
+  await insertRows(writer, 'insert into outbox (mutationId, kind, id, change)', entries);
+}
+
+/** Call after any change to the outbox, since rows show their sync marks. */
+export async function outboxChanged(writer: Writer): Promise<void> {
+  const [[pendingCount, refusedCount]] = (await writer.all(
+    `select count(distinct kind || id) filter (where ${IS_PENDING}), count(distinct kind || id) filter (where refusal is not null) from outbox`,
+  )) as [[number, number]];
+  Object.assign(writer.meta, { pendingCount, refusedCount });
+  writer.topics.add('records');
+}
+
+/** The oldest pending mutations that fit in one push, each of them whole. */
+export async function nextMutations(reader: Reader): Promise<Mutation[]> {
+  const entries = await reader.all<[string, string]>(
+    `select mutationId, change from outbox where ${IS_PENDING} order by seq limit ${MAX_CHANGES_PER_PUSH}`,
+  );
+  const mutations: Mutation[] = [];
+  let characters = 0;
+  for (const [index, [id, change]] of entries.entries()) {
+    if (mutations.at(-1)?.id !== id) {
+      if (characters > PUSH_CHARACTERS || index + CHANGES_PER_MUTATION > MAX_CHANGES_PER_PUSH) break;
+      mutations.push({ id, changes: [] });
+    }
+    mutations.at(-1)?.changes.push(JSON.parse(change) as Change);
+    characters += change.length;
+  }
+  return mutations;
+}

@@ -1,0 +1,61 @@
+import { PullReplySchema, rowKeyText, SCHEMA_VERSION, ServerStampSchema, type PullReply } from '@expat/core';
+import * as v from 'valibot';
+import type { SyncBlock } from '../client-api';
+import { checkedReply } from '../remote/request';
+import { writeRows } from '../store/rows';
+import type { Writer } from '../store/store';
+import type { Link } from './link';
+import { rowKeysWhere } from './outbox';
+import { loadShadows, rebuild, saveShadows } from './replay';
+
+async function storePage(writer: Writer, page: PullReply): Promise<void> {
+  const rows = page.rows.map(({ version: _version, ...row }) => row);
+  const shadows = await loadShadows(writer, rows);
+  const shadowed = rows.filter((row) => shadows.has(rowKeyText(row)));
+  await saveShadows(
+    writer,
+    'replace',
+    shadowed.map((row) => ({ kind: row.kind, id: row.id, row })),
+  );
+  await writeRows(
+    writer,
+    rows.filter((row) => !shadows.has(rowKeyText(row))),
+  );
+
+  // Once caught up, the shadows hold the outcome of every accepted change, so the changes can go.
+  const settled = page.more ? [] : await rowKeysWhere(writer, 'acceptedVersion <= ?', [page.version]);
+  if (settled.length > 0) await writer.run('delete from outbox where acceptedVersion <= ?', [page.version]);
+  await rebuild(writer, [...shadowed, ...settled]);
+  Object.assign(writer.meta, {
+    epoch: page.epoch,
+    cursor: page.cursor,
+    completeAfter: page.firstLoad?.completeAfter ?? null,
+  });
+}
+
+/** Read first and alone, since the rest of a newer server's reply may look like anything. */
+const StampedSchema = v.looseObject(ServerStampSchema.entries);
+
+function fetchPage({ session }: Link, cursor: string | null) {
+  return session.request({ path: '/api/sync/pull', query: { cursor }, reply: StampedSchema });
+}
+
+/** Pulls until caught up, each page in one transaction with its cursor. Gives the reason if it may not. */
+export async function pullAll(link: Link): Promise<SyncBlock | null> {
+  const { store } = link;
+  let reply = await fetchPage(link, store.meta().cursor);
+  for (;;) {
+    if (reply.schemaVersion !== SCHEMA_VERSION)
+      return reply.schemaVersion > SCHEMA_VERSION ? 'app-too-old' : 'server-too-old';
+    if (reply.epoch !== (store.meta().epoch ?? reply.epoch)) return 'server-replaced';
+    const page = checkedReply(PullReplySchema, reply);
+    const stored = store.write((writer) => storePage(writer, page));
+    if (!page.more) return stored.then(() => null);
+
+    // The server prepares the next page while this one is being stored.
+    const next = fetchPage(link, page.cursor);
+    await Promise.allSettled([stored, next]);
+    await stored;
+    reply = await next;
+  }
+}

@@ -1,0 +1,69 @@
+import type { Day } from '@expat/core';
+import type { AccountKeeper } from '../account';
+import { ClientError, type ClientErrorCode } from '../client-error';
+import type { Connection, StateHolder } from '../client-state';
+import type { Link } from './link';
+import { pullAll } from './pull';
+import { pushAll } from './push';
+import { fetchRates } from './rates';
+import { followTimeZone } from './time-zone';
+
+const RATES_EVERY_MS = 3_600_000;
+
+const OUTCOMES: Partial<Record<ClientErrorCode, Partial<Connection>>> = {
+  unreachable: { online: false },
+  session_expired: { online: true, blocked: 'signed-out' },
+  epoch_changed: { online: true, blocked: 'server-replaced' },
+};
+
+interface Parts {
+  account: AccountKeeper;
+  state: StateHolder;
+  today: () => Day;
+  ratesLoaded: () => Promise<void>;
+}
+
+/** Returns a function that runs one round of sync, leaves the outcome in the state, and says whether it went well. */
+export function syncRound({ account, state, today, ratesLoaded }: Parts): () => Promise<boolean> {
+  let ratesFetchedAtMs = 0;
+
+  async function fetchRatesIfDue(link: Link): Promise<void> {
+    const { online, ratesConfirmedOn } = state.current();
+    const nowMs = link.device.nowMs();
+    if (online && ratesConfirmedOn === today() && Math.abs(nowMs - ratesFetchedAtMs) < RATES_EVERY_MS) return;
+    await fetchRates(link, today());
+    ratesFetchedAtMs = nowMs;
+  }
+
+  async function exchange(link: Link): Promise<Partial<Connection>> {
+    await ratesLoaded();
+    await followTimeZone(link, today());
+    await fetchRatesIfDue(link);
+    if (!link.isCut()) state.setConnection({ online: true });
+    if (state.current().blocked === 'signed-out') return {};
+    await pushAll(link);
+    return { blocked: await pullAll(link) };
+  }
+
+  async function outcomeOf(link: Link, error: unknown): Promise<Partial<Connection>> {
+    if (!(error instanceof ClientError)) return { failure: 'Something went wrong.' };
+    if (error.code !== 'account_deleted' || link.isCut())
+      return OUTCOMES[error.code] ?? { failure: error.message };
+    return account.wipeDevice().then(
+      () => ({}),
+      (wipeError: unknown) => outcomeOf(link, wipeError),
+    );
+  }
+
+  return async () => {
+    const link = account.link();
+    if (!link) return true;
+    const outcome = {
+      failure: null,
+      ...(await exchange(link).catch((error: unknown) => outcomeOf(link, error))),
+    };
+    if (link.isCut()) return true;
+    state.setConnection(outcome);
+    return outcome.online !== false && outcome.failure === null;
+  };
+}
