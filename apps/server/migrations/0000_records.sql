@@ -1,0 +1,168 @@
+CREATE TYPE "public"."rate_source" AS ENUM('bundle', 'feed', 'file');--> statement-breakpoint
+CREATE TYPE "public"."category_kind" AS ENUM('expense', 'income');--> statement-breakpoint
+CREATE TYPE "public"."savings_source" AS ENUM('income', 'elsewhere');--> statement-breakpoint
+CREATE TYPE "public"."transaction_source" AS ENUM('manual', 'scan', 'bill');--> statement-breakpoint
+CREATE TYPE "public"."transaction_type" AS ENUM('expense', 'income', 'savings', 'refund');--> statement-breakpoint
+CREATE TABLE "deleted_logins" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"password_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "deleted_logins" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "logins" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"email" text,
+	"password_hash" text,
+	"apple_subject" text,
+	CONSTRAINT "logins_email_unique" UNIQUE("email"),
+	CONSTRAINT "logins_appleSubject_unique" UNIQUE("apple_subject")
+);
+--> statement-breakpoint
+ALTER TABLE "logins" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"previous_token_hash" text,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "sessions_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "used_apple_nonces" (
+	"nonce_hash" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "used_apple_nonces" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "server_identity" (
+	"is_only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"epoch" uuid NOT NULL,
+	"secret" text NOT NULL,
+	CONSTRAINT "one_row" CHECK (is_only_row)
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"version" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "users" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "rate_readings" (
+	"date" date NOT NULL,
+	"source" "rate_source" NOT NULL,
+	"quotes" jsonb NOT NULL,
+	CONSTRAINT "rate_readings_date_source_pk" PRIMARY KEY("date","source")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_snapshots" (
+	"date" date NOT NULL,
+	"source" "rate_source" NOT NULL,
+	"quotes" jsonb NOT NULL,
+	"revision" integer NOT NULL,
+	"base" char(3) DEFAULT 'USD' NOT NULL,
+	"fetched_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "rate_snapshots_date_revision_pk" PRIMARY KEY("date","revision")
+);
+--> statement-breakpoint
+CREATE TABLE "applied_mutations" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	CONSTRAINT "applied_mutations_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "applied_mutations" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "categories" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"generation" integer NOT NULL,
+	"version" bigint NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"name" varchar(30) NOT NULL,
+	"icon" text NOT NULL,
+	"color" text NOT NULL,
+	"kind" "category_kind" NOT NULL,
+	"archived" boolean NOT NULL,
+	CONSTRAINT "categories_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "categories" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"generation" integer NOT NULL,
+	"version" bigint NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"country_code" char(2) NOT NULL,
+	"local_currency" char(3) NOT NULL,
+	"home_currency" char(3) DEFAULT 'USD' NOT NULL,
+	"monthly_income_usd" numeric(14, 2),
+	"savings_goal_local" numeric(14, 2),
+	"savings_goal_history" jsonb NOT NULL,
+	"time_zone" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "profiles_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "profile_is_its_user" CHECK (id = user_id)
+);
+--> statement-breakpoint
+ALTER TABLE "profiles" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "tombstones" (
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"id" uuid NOT NULL,
+	"generation" integer NOT NULL,
+	"version" bigint NOT NULL,
+	CONSTRAINT "tombstones_user_id_id_kind_pk" PRIMARY KEY("user_id","id","kind")
+);
+--> statement-breakpoint
+ALTER TABLE "tombstones" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "transactions" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"generation" integer NOT NULL,
+	"version" bigint NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"type" "transaction_type" NOT NULL,
+	"amount" numeric(14, 2) NOT NULL,
+	"currency" char(3) NOT NULL,
+	"date" date NOT NULL,
+	"merchant" varchar(60),
+	"category_id" uuid,
+	"savings_source" "savings_source",
+	"note" text,
+	"rate_to_usd" numeric(18, 8) NOT NULL,
+	"amount_usd" numeric(14, 2) NOT NULL,
+	"local_currency" char(3) NOT NULL,
+	"local_rate" numeric(18, 8) NOT NULL,
+	"amount_local" numeric(14, 2) NOT NULL,
+	"rate_date" date NOT NULL,
+	"rate_revision" integer NOT NULL,
+	"receipt_id" uuid,
+	"source" "transaction_source" NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "transactions_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "amount_above_zero" CHECK (amount > 0)
+);
+--> statement-breakpoint
+ALTER TABLE "transactions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "logins" ADD CONSTRAINT "logins_user_id_users_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applied_mutations" ADD CONSTRAINT "applied_mutations_user_id_users_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "categories" ADD CONSTRAINT "categories_user_id_users_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_user_id_users_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transactions" ADD CONSTRAINT "transactions_user_id_users_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "rate_snapshots_by_revision" ON "rate_snapshots" USING btree ("revision","date");--> statement-breakpoint
+CREATE INDEX "categories_by_version" ON "categories" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "profiles_by_version" ON "profiles" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "tombstones_by_version" ON "tombstones" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "transactions_by_version" ON "transactions" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "transactions_by_date" ON "transactions" USING btree ("user_id","date","id");--> statement-breakpoint
+CREATE POLICY "own_rows" ON "sessions" AS PERMISSIVE FOR ALL TO public USING (user_id = nullif(current_setting('app.user_id', true), '')::uuid) WITH CHECK (user_id = nullif(current_setting('app.user_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_rows" ON "users" AS PERMISSIVE FOR ALL TO public USING (user_id = nullif(current_setting('app.user_id', true), '')::uuid) WITH CHECK (user_id = nullif(current_setting('app.user_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_rows" ON "applied_mutations" AS PERMISSIVE FOR ALL TO public USING (user_id = nullif(current_setting('app.user_id', true), '')::uuid) WITH CHECK (user_id = nullif(current_setting('app.user_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_rows" ON "categories" AS PERMISSIVE FOR ALL TO public USING (user_id = nullif(current_setting('app.user_id', true), '')::uuid) WITH CHECK (user_id = nullif(current_setting('app.user_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_rows" ON "profiles" AS PERMISSIVE FOR ALL TO public USING (user_id = nullif(current_setting('app.user_id', true), '')::uuid) WITH CHECK (user_id = nullif(current_setting('app.user_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_rows" ON "tombstones" AS PERMISSIVE FOR ALL TO public USING (user_id = nullif(current_setting('app.user_id', true), '')::uuid) WITH CHECK (user_id = nullif(current_setting('app.user_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_rows" ON "transactions" AS PERMISSIVE FOR ALL TO public USING (user_id = nullif(current_setting('app.user_id', true), '')::uuid) WITH CHECK (user_id = nullif(current_setting('app.user_id', true), '')::uuid);

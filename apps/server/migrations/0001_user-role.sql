@@ -1,0 +1,23 @@
+-- Roles belong to the whole cluster, so another database may have made this one, even at this very moment.
+DO $$
+BEGIN
+  IF NOT EXISTS (SELECT FROM pg_roles WHERE rolname = 'expat_money_user') THEN
+    CREATE ROLE expat_money_user NOLOGIN;
+  END IF;
+EXCEPTION WHEN duplicate_object OR unique_violation THEN NULL;
+END $$;
+--> statement-breakpoint
+DO $$
+BEGIN
+  SET LOCAL ROLE expat_money_user;
+  RESET ROLE;
+EXCEPTION WHEN insufficient_privilege THEN
+  BEGIN
+    GRANT expat_money_user TO CURRENT_USER;
+  EXCEPTION WHEN unique_violation THEN NULL;
+  END;
+END $$;
+--> statement-breakpoint
+GRANT SELECT, INSERT, UPDATE, DELETE
+  ON users, sessions, profiles, categories, transactions, tombstones, applied_mutations
+  TO expat_money_user;

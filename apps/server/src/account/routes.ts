@@ -1,0 +1,39 @@
+import { eq } from 'drizzle-orm';
+import { Hono } from 'hono';
+import type { SessionKey } from '../auth/sessions';
+import { liveUserVersion, signedIn } from '../auth/signed-in';
+import { deletedLogins, logins } from '../auth/tables';
+import { keyedHash } from '../auth/tokens';
+import { users } from '../db/tables';
+import { describe } from '../http/describe';
+import type { Services } from '../services';
+
+/** An hour short of 30 days, since the purge runs hourly. */
+const REMAINS_LIFE_MS = (30 * 24 - 1) * 3_600_000;
+
+function deleteAccount(services: Services, session: SessionKey): Promise<void> {
+  return services.database.asServer(async (tx) => {
+    await liveUserVersion(tx, session, 'write');
+    const [login] = await tx.select().from(logins).where(eq(logins.userId, session.userId));
+    if (login?.email && login.passwordHash) {
+      await tx.insert(deletedLogins).values({
+        emailHash: keyedHash(services, 'email', login.email),
+        passwordHash: login.passwordHash,
+        expiresAt: new Date(services.nowMs() + REMAINS_LIFE_MS),
+      });
+    }
+    await tx.delete(users).where(eq(users.userId, session.userId));
+  });
+}
+
+export function accountRoutes(services: Services) {
+  return new Hono().delete(
+    '/',
+    describe({ summary: 'Delete the account and all its data', signedIn: true }),
+    signedIn(services),
+    async (context) => {
+      await deleteAccount(services, context.get('session'));
+      return context.body(null, 204);
+    },
+  );
+}

@@ -1,0 +1,93 @@
+import type { SessionReply } from '@expat/core';
+import { and, eq, gt } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import type { Tx } from '../db/database';
+import { ApiError } from '../http/api-error';
+import type { Services } from '../services';
+import { logins, sessions } from './tables';
+import { keyedHash, readToken, signToken } from './tokens';
+
+const ACCESS_LIFE_MS = 15 * 60_000;
+const IDLE_SESSION_LIFE_MS = 180 * 86_400_000;
+
+export type User = SessionReply['user'];
+
+/** The claims of both tokens. */
+export type SessionKey = { userId: string; sessionId: string };
+
+export function isSession({ userId, sessionId }: SessionKey) {
+  return and(eq(sessions.userId, userId), eq(sessions.id, sessionId));
+}
+
+function expired(): ApiError {
+  return new ApiError('session_expired', 'Your sign-in has expired. Sign in again.');
+}
+
+function refreshTokenFor(services: Services, key: SessionKey, jti: string): Promise<string> {
+  return signToken(services, 'refresh', { ...key, epoch: services.identity.epoch, jti });
+}
+
+async function sessionReply(
+  services: Services,
+  key: SessionKey,
+  user: User,
+  refreshToken: string,
+): Promise<SessionReply> {
+  return { accessToken: await signToken(services, 'access', key, ACCESS_LIFE_MS), refreshToken, user };
+}
+
+export async function startSession(services: Services, tx: Tx, user: User): Promise<SessionReply> {
+  const key = { userId: user.id, sessionId: randomUUID() };
+  const refreshToken = await refreshTokenFor(services, key, randomUUID());
+  await tx.insert(sessions).values({
+    userId: user.id,
+    id: key.sessionId,
+    tokenHash: keyedHash(services, 'refresh', refreshToken),
+    expiresAt: new Date(services.nowMs() + IDLE_SESSION_LIFE_MS),
+  });
+  return sessionReply(services, key, user, refreshToken);
+}
+
+/**
+ * Trades a refresh token for its successor. The successor follows from the token, so a retry after a lost reply gets
+ * the same one. The token stops working once its successor has been used.
+ */
+export async function refreshSession(services: Services, token: string): Promise<SessionReply> {
+  const claims = await readToken(services, 'refresh', token);
+  if (!claims) throw expired();
+  const { userId, sessionId } = claims as SessionKey;
+  const key = { userId, sessionId };
+  const hash = keyedHash(services, 'refresh', token);
+  const successor = await refreshTokenFor(services, key, keyedHash(services, 'successor', token));
+
+  return services.database.asServer(async (tx) => {
+    const [user] = await tx
+      .select({ id: logins.userId, email: logins.email })
+      .from(logins)
+      .where(eq(logins.userId, userId));
+    // Devices wipe themselves on this. In another epoch the user may only be missing from a restored backup.
+    if (!user && claims.epoch === services.identity.epoch)
+      throw new ApiError('account_deleted', 'This account was deleted.');
+    const now = services.nowMs();
+    const [session] = await tx
+      .select()
+      .from(sessions)
+      .where(and(isSession(key), gt(sessions.expiresAt, new Date(now))))
+      .for('update');
+    if (!user || !session || (hash !== session.tokenHash && hash !== session.previousTokenHash))
+      throw expired();
+
+    const rotated = {
+      previousTokenHash: hash,
+      tokenHash: keyedHash(services, 'refresh', successor),
+      expiresAt: new Date(now + IDLE_SESSION_LIFE_MS),
+    };
+    await tx.update(sessions).set(rotated).where(isSession(key));
+    return sessionReply(services, key, user, successor);
+  });
+}
+
+export async function endSession(services: Services, refreshToken: string): Promise<void> {
+  const key = (await readToken(services, 'refresh', refreshToken)) as SessionKey | undefined;
+  if (key) await services.database.asUser(key.userId, (tx) => tx.delete(sessions).where(isSession(key)));
+}

@@ -1,0 +1,21 @@
+import { Command } from 'commander';
+import { startServer } from '../server';
+import { readSettings } from '../settings';
+import { stopSignal } from './stop-signal';
+
+export const serveCommand = new Command('serve')
+  .description('serve the API and the web app (the default)')
+  .option('--allow-plain-http', 'accept unencrypted connections from other machines; for development only')
+  .action(async ({ allowPlainHttp }: { allowPlainHttp?: boolean }) => {
+    const settings = readSettings(process.env);
+    console.error('Opening the database…');
+    const server = await startServer(settings, { allowPlainHttp });
+    const stopped = stopSignal();
+    if (allowPlainHttp)
+      console.error(
+        'Plain HTTP is allowed: anyone on this network can read the traffic. Use test data only.',
+      );
+    console.log(`Expat Money is running at ${server.url}`);
+    await stopped;
+    await server.close();
+  });

@@ -1,0 +1,27 @@
+import { sql } from 'drizzle-orm';
+import { bigint, boolean, check, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { ownRowsOnly } from './row-security';
+
+export const instant = () => timestamp({ withTimezone: true });
+
+export const users = pgTable(
+  'users',
+  {
+    userId: uuid().primaryKey(),
+    /** Counts the user's writes. It is raised under this row's lock, so a pull by version skips nothing. */
+    version: bigint({ mode: 'number' }).notNull().default(0),
+  },
+  () => [ownRowsOnly()],
+);
+
+/** Deleting a user deletes every row with this column. */
+export const owner = () =>
+  uuid()
+    .notNull()
+    .references(() => users.userId, { onDelete: 'cascade' });
+
+export const serverIdentity = pgTable(
+  'server_identity',
+  { isOnlyRow: boolean().primaryKey().default(true), epoch: uuid().notNull(), secret: text().notNull() },
+  () => [check('one_row', sql`is_only_row`)],
+);

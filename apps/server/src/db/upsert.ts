@@ -1,0 +1,27 @@
+import { getTableColumns, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import type { Tx } from './database';
+
+/** Inserts or replaces rows that all have the same properties. One JSON parameter is 2 to 3 times faster than VALUES. */
+export async function upsert<Table extends PgTable>(
+  tx: Tx,
+  table: Table,
+  key: readonly string[],
+  rows: readonly Table['$inferInsert'][],
+): Promise<void> {
+  const [first] = rows;
+  if (!first) return;
+  const names = Object.keys(getTableColumns(table))
+    .filter((name) => name in first)
+    .map((name) => [name, toSnakeCase(name)] as const);
+  const records = rows.map((row: Record<string, unknown>) =>
+    Object.fromEntries(names.map(([name, column]) => [column, row[name]])),
+  );
+  const columns = sql.raw(names.map(([, column]) => `"${column}"`).join(', '));
+  const updates = sql.raw(names.map(([, column]) => `"${column}" = excluded."${column}"`).join(', '));
+  await tx.execute(sql`
+    insert into ${table} (${columns})
+    select ${columns} from jsonb_populate_recordset(null::${table}, ${JSON.stringify(records)}::text::jsonb)
+    on conflict (${sql.raw(key.map(toSnakeCase).join(', '))}) do update set ${updates}`);
+}

@@ -1,0 +1,90 @@
+import { SCHEMA_VERSION } from '@expat/core';
+import { sql } from 'drizzle-orm';
+import { Hono } from 'hono';
+import { openAPIRouteHandler } from 'hono-openapi';
+import { bodyLimit } from 'hono/body-limit';
+import { compress } from 'hono/compress';
+import { secureHeaders } from 'hono/secure-headers';
+import { existsSync } from 'node:fs';
+import * as v from 'valibot';
+import { accountRoutes } from '../account/routes';
+import { authRoutes } from '../auth/routes';
+import { rateRoutes } from '../rates/routes';
+import type { Services } from '../services';
+import { syncRoutes } from '../sync/routes';
+import { ApiError, replyWithError } from './api-error';
+import { describe } from './describe';
+import { webApp } from './web-app';
+
+const MAX_BODY_MEGABYTES = 8;
+
+const headers = secureHeaders({
+  strictTransportSecurity: 'max-age=15552000',
+  contentSecurityPolicy: {
+    defaultSrc: ["'self'"],
+    // SQLite is WebAssembly, and react-native-web writes its styles into the page.
+    scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    imgSrc: ["'self'", 'data:', 'blob:'],
+    objectSrc: ["'none'"],
+    baseUri: ["'none'"],
+    formAction: ["'self'"],
+    frameAncestors: ["'none'"],
+  },
+});
+
+const limitedBody = bodyLimit({
+  maxSize: MAX_BODY_MEGABYTES * 1024 * 1024,
+  onError() {
+    throw new ApiError('too_large', `A request can be at most ${MAX_BODY_MEGABYTES} MB.`);
+  },
+});
+
+function notFound(): never {
+  throw new ApiError('not_found', 'There is nothing at this address.');
+}
+
+export function createApp(services: Services): Hono {
+  const app = new Hono();
+  app.onError((error, context) => replyWithError(error, context, services.log));
+  app.use(headers);
+  app.use('/api/*', limitedBody, compress(), async (context, next) => {
+    context.header('Cache-Control', 'no-store');
+    await next();
+  });
+
+  app.get(
+    '/api/health',
+    describe({
+      summary: 'Whether the server is ready',
+      reply: v.object({ status: v.literal('ok') }),
+      errors: ['unavailable'],
+    }),
+    async (context) => {
+      await services.database
+        .asServer((tx) => tx.execute(sql`select 1`))
+        .catch(() => {
+          throw new ApiError('unavailable', "The database isn't answering.");
+        });
+      return context.json({ status: 'ok' });
+    },
+  );
+  app.route('/api/auth', authRoutes(services));
+  app.route('/api/account', accountRoutes(services));
+  app.route('/api/sync', syncRoutes(services));
+  app.route('/api/rates', rateRoutes(services));
+  app.get(
+    '/api/openapi.json',
+    openAPIRouteHandler(app, {
+      documentation: {
+        info: { title: 'Expat Money', version: String(SCHEMA_VERSION) },
+        components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+      },
+    }),
+  );
+  app.all('/api/*', notFound);
+
+  if (existsSync(services.settings.WEB_DIR)) app.route('/', webApp(services.settings.WEB_DIR));
+  else services.log.warn('WEB_DIR holds no web app, so only the API is served');
+  return app.all('*', notFound);
+}

@@ -1,0 +1,50 @@
+import { createAdaptorServer } from '@hono/node-server';
+import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import type { Server } from 'node:http';
+import { createServer as createTlsServer } from 'node:https';
+import type { AddressInfo } from 'node:net';
+import type { Settings } from '../settings';
+import { StartupError } from '../startup-error';
+
+/** How long requests under way get to finish when the server stops. */
+const DRAIN_MS = 10_000;
+
+export function speaksPlainHttpOffLoopback({ HOST, TLS_CERT_FILE, BEHIND_TLS_PROXY }: Settings): boolean {
+  return !/^(127(\.\d+){3}|::1|localhost)$/.test(HOST) && !TLS_CERT_FILE && !BEHIND_TLS_PROXY;
+}
+
+function createHttpServer(
+  { TLS_CERT_FILE, TLS_KEY_FILE }: Settings,
+  fetch: (request: Request) => Promise<Response>,
+): Server {
+  if (!TLS_CERT_FILE || !TLS_KEY_FILE) return createAdaptorServer({ fetch }) as Server;
+  try {
+    const serverOptions = { cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) };
+    return createAdaptorServer({ fetch, createServer: createTlsServer, serverOptions }) as Server;
+  } catch (error) {
+    throw new StartupError(`Check TLS_CERT_FILE and TLS_KEY_FILE: ${(error as Error).message}`);
+  }
+}
+
+export async function listen(settings: Settings, fetch: (request: Request) => Promise<Response>) {
+  const { HOST, PORT } = settings;
+  const server = createHttpServer(settings, fetch);
+  await once(server.listen(PORT, HOST), 'listening').catch((error: unknown) => {
+    const { code } = error as NodeJS.ErrnoException;
+    throw new StartupError(
+      code === 'EADDRINUSE'
+        ? `Port ${PORT} is in use. Stop what holds it, or set another PORT.`
+        : `Can't listen on ${HOST}:${PORT} (${code}). Check HOST and PORT.`,
+    );
+  });
+  const { port } = server.address() as AddressInfo;
+  return {
+    url: `${settings.TLS_CERT_FILE ? 'https' : 'http'}://${HOST.includes(':') ? `[${HOST}]` : HOST}:${port}`,
+    async close(): Promise<void> {
+      const timer = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
+      await once(server.close(), 'close');
+      clearTimeout(timer);
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import { Cron } from 'croner';
+import { purgeExpired } from './auth/purge';
+import { traceOf } from './log';
+import { updateFromFeed, updateFromFile } from './rates/rates-job';
+import type { Services } from './services';
+
+interface Job {
+  /** In UTC. Every job also runs at start, which makes up for downtime. */
+  schedule: string;
+  run(services: Services, signal: AbortSignal): Promise<void>;
+}
+
+export const JOBS = {
+  rates: {
+    // The ECB publishes at about 16:00 in Frankfurt. The other runs make up for a failed one.
+    schedule: '30 3,15,21 * * *',
+    async run(services, signal) {
+      await updateFromFile(services);
+      await updateFromFeed(services, signal);
+    },
+  },
+  purge: { schedule: '0 * * * *', run: purgeExpired },
+  tidy: { schedule: '10 * * * *', run: ({ database }) => database.tidy() },
+} satisfies Record<string, Job>;
+
+/** `idle` waits for the runs under way, and `stop` also prevents further ones. */
+export function startJobs(services: Services): Record<'idle' | 'stop', () => Promise<void>> {
+  const stopping = new AbortController();
+  const running = new Set<Promise<void>>();
+  const crons = Object.entries<Job>(JOBS).map(([name, job]) => {
+    const cron = new Cron(job.schedule, { timezone: 'UTC', protect: true }, () => {
+      const run = job
+        .run(services, stopping.signal)
+        .catch((error: unknown) => services.log.error({ job: name, ...traceOf(error) }, 'A job failed'))
+        .finally(() => running.delete(run));
+      running.add(run);
+      return run;
+    });
+    void cron.trigger();
+    return cron;
+  });
+  const idle = async () => void (await Promise.all(running));
+  return {
+    idle,
+    stop() {
+      for (const cron of crons) cron.stop();
+      stopping.abort();
+      return idle();
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import * as v from 'valibot';
+import { DEFAULT_WEB_DIR } from './paths';
+import { StartupError } from './startup-error';
+
+const ECB_FEEDS = 'https://www.ecb.europa.eu/stats/eurofxref/';
+const APPLE_KEYS = 'https://appleid.apple.com/auth/keys';
+
+const text = v.string();
+const isWebAddress = (value: string) => /^https?:\/\//.test(value) && URL.canParse(value);
+const NOT_A_PORT = 'must be a number from 0 to 65535';
+
+const SettingsSchema = v.object({
+  PORT: v.pipe(
+    v.optional(text, '8080'),
+    v.digits(NOT_A_PORT),
+    v.transform(Number),
+    v.maxValue(65535, NOT_A_PORT),
+  ),
+  HOST: v.optional(text, '127.0.0.1'),
+  DATA_DIR: v.optional(text, 'data'),
+  WEB_DIR: v.optional(text, DEFAULT_WEB_DIR),
+  DATABASE_URL: v.optional(v.pipe(text, v.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'))),
+  RATES_FILE: v.optional(text),
+  RATES_FEED_URL: v.pipe(
+    v.optional(text, ECB_FEEDS),
+    v.check(
+      (value) => value.toLowerCase() === 'off' || isWebAddress(value),
+      'must be an http or https address, or "off"',
+    ),
+    v.transform((value) => (isWebAddress(value) ? value : undefined)),
+  ),
+  APPLE_CLIENT_ID: v.optional(text),
+  APPLE_KEYS_URL: v.pipe(
+    v.optional(text, APPLE_KEYS),
+    v.check(isWebAddress, 'must be an http or https address'),
+  ),
+  TLS_CERT_FILE: v.optional(text),
+  TLS_KEY_FILE: v.optional(text),
+  BEHIND_TLS_PROXY: v.pipe(
+    v.optional(v.picklist(['true', 'false'], 'must be "true" or "false"'), 'false'),
+    v.transform((value) => value === 'true'),
+  ),
+});
+
+export type Settings = v.InferOutput<typeof SettingsSchema>;
+
+/** An empty variable counts as unset. */
+export function readSettings(env: Record<string, string | undefined>): Settings {
+  const parsed = v.safeParse(
+    SettingsSchema,
+    Object.fromEntries(Object.entries(env).filter(([, value]) => value)),
+  );
+  if (!parsed.success)
+    throw new StartupError(`${v.getDotPath(parsed.issues[0])} ${parsed.issues[0].message}.`);
+  if (!parsed.output.TLS_CERT_FILE !== !parsed.output.TLS_KEY_FILE) {
+    throw new StartupError('Set both TLS_CERT_FILE and TLS_KEY_FILE, or neither.');
+  }
+  return parsed.output;
+}

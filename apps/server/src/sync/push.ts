@@ -1,0 +1,82 @@
+import { applyChanges, rowKeyText, rowsNeeded, utcDay, type Mutation, type Row } from '@expat/core';
+import { and, eq } from 'drizzle-orm';
+import type { SessionKey } from '../auth/sessions';
+import { liveUserVersion } from '../auth/signed-in';
+import type { Tx } from '../db/database';
+import { users } from '../db/tables';
+import { upsert } from '../db/upsert';
+import { ApiError } from '../http/api-error';
+import type { Services } from '../services';
+import { isAnyOf, loadRows, moveRows, writeRows, type Writer } from './row-store';
+import { appliedMutations } from './tables';
+
+/** Drops the mutations that were applied before, and records the rest as applied. */
+async function claimNew(tx: Tx, userId: string, mutations: readonly Mutation[]): Promise<Mutation[]> {
+  const isAsked = isAnyOf(
+    appliedMutations.id,
+    mutations.map(({ id }) => id),
+  );
+  const known = await tx
+    .select()
+    .from(appliedMutations)
+    .where(and(eq(appliedMutations.userId, userId), isAsked));
+  const seen = new Set(known.map(({ id }) => id));
+  const fresh = mutations.filter(({ id }) => !seen.has(id) && seen.add(id));
+  await upsert(
+    tx,
+    appliedMutations,
+    ['userId', 'id'],
+    fresh.map(({ id }) => ({ userId, id })),
+  );
+  return fresh;
+}
+
+/** Applies mutations in memory and writes their rows in one batch. It stops early only to run a category's moves. */
+async function applyBatch(writer: Writer, mutations: readonly Mutation[]): Promise<number> {
+  const { tx, userId, now } = writer;
+  const context = { userId, today: utcDay(now.getTime()) };
+  const rows = await loadRows(tx, userId, rowsNeeded(mutations.flatMap(({ changes }) => changes)));
+  const written = new Map<string, Row>();
+
+  for (const [index, { id, changes }] of mutations.entries()) {
+    const result = applyChanges(
+      changes,
+      (key) => written.get(rowKeyText(key)) ?? rows.get(rowKeyText(key)),
+      context,
+    );
+    if (!result.ok)
+      throw new ApiError('mutation_refused', result.error.message, {
+        field: result.error.field,
+        mutationId: id,
+      });
+    for (const row of result.value.rows) written.set(rowKeyText(row), row);
+
+    if (result.value.moves.length > 0 || index === mutations.length - 1) {
+      await writeRows(writer, [...written.values()]);
+      for (const move of result.value.moves) await moveRows(writer, move);
+      return index + 1;
+    }
+  }
+  return 0;
+}
+
+/** All or nothing. Gives the user's version afterwards. */
+export function push(
+  { database, nowMs }: Services,
+  session: SessionKey,
+  mutations: readonly Mutation[],
+): Promise<number> {
+  const { userId } = session;
+  return database.asUser(userId, async (tx) => {
+    const writer = {
+      tx,
+      userId,
+      now: new Date(nowMs()),
+      version: await liveUserVersion(tx, session, 'write'),
+    };
+    let waiting = await claimNew(tx, userId, mutations);
+    while (waiting.length > 0) waiting = waiting.slice(await applyBatch(writer, waiting));
+    await tx.update(users).set({ version: writer.version }).where(eq(users.userId, userId));
+    return writer.version;
+  });
+}

@@ -1,0 +1,131 @@
+import { SAVINGS_SOURCES, type Kind, type MonthlyTarget } from '@expat/core';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  char,
+  check,
+  date,
+  index,
+  integer,
+  jsonb,
+  numeric,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+  varchar,
+  type ExtraConfigColumn,
+} from 'drizzle-orm/pg-core';
+import { ownRowsOnly } from '../db/row-security';
+import { instant, owner } from '../db/tables';
+
+const amount = () => numeric({ precision: 14, scale: 2 });
+const rate = () => numeric({ precision: 18, scale: 8 });
+const currency = () => char({ length: 3 });
+
+const syncColumns = () => ({
+  userId: owner(),
+  id: uuid().notNull(),
+  generation: integer().notNull(),
+  version: bigint({ mode: 'number' }).notNull(),
+  updatedAt: instant().notNull(),
+});
+
+function syncKeys(name: string, table: Record<'userId' | 'id' | 'version', ExtraConfigColumn>) {
+  return [
+    primaryKey({ columns: [table.userId, table.id] }),
+    index(`${name}_by_version`).on(table.userId, table.version),
+    ownRowsOnly(),
+  ];
+}
+
+export const profiles = pgTable(
+  'profiles',
+  {
+    ...syncColumns(),
+    countryCode: char({ length: 2 }).notNull(),
+    localCurrency: currency().notNull(),
+    homeCurrency: currency().notNull().default('USD'),
+    monthlyIncomeUsd: amount(),
+    /** The latest step of `savings_goal_history`. */
+    savingsGoalLocal: amount(),
+    savingsGoalHistory: jsonb().$type<MonthlyTarget>().notNull(),
+    timeZone: text().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [...syncKeys('profiles', table), check('profile_is_its_user', sql`id = user_id`)],
+);
+
+export const categoryKind = pgEnum('category_kind', ['expense', 'income']);
+
+export const categories = pgTable(
+  'categories',
+  {
+    ...syncColumns(),
+    name: varchar({ length: 30 }).notNull(),
+    icon: text().notNull(),
+    color: text().notNull(),
+    kind: categoryKind().notNull(),
+    archived: boolean().notNull(),
+  },
+  (table) => syncKeys('categories', table),
+);
+
+export const transactionType = pgEnum('transaction_type', ['expense', 'income', 'savings', 'refund']);
+export const transactionSource = pgEnum('transaction_source', ['manual', 'scan', 'bill']);
+export const savingsSource = pgEnum('savings_source', SAVINGS_SOURCES);
+
+export const transactions = pgTable(
+  'transactions',
+  {
+    ...syncColumns(),
+    type: transactionType().notNull(),
+    amount: amount().notNull(),
+    currency: currency().notNull(),
+    date: date().notNull(),
+    merchant: varchar({ length: 60 }),
+    categoryId: uuid(),
+    savingsSource: savingsSource(),
+    note: text(),
+    rateToUsd: rate().notNull(),
+    amountUsd: amount().notNull(),
+    localCurrency: currency().notNull(),
+    localRate: rate().notNull(),
+    amountLocal: amount().notNull(),
+    rateDate: date().notNull(),
+    rateRevision: integer().notNull(),
+    receiptId: uuid(),
+    source: transactionSource().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    ...syncKeys('transactions', table),
+    index('transactions_by_date').on(table.userId, table.date, table.id),
+    check('amount_above_zero', sql`amount > 0`),
+  ],
+);
+
+/** What is left of a deleted record: none of its content. */
+export const tombstones = pgTable(
+  'tombstones',
+  {
+    userId: owner(),
+    kind: text().$type<Kind>().notNull(),
+    id: uuid().notNull(),
+    generation: integer().notNull(),
+    version: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.id, table.kind] }),
+    index('tombstones_by_version').on(table.userId, table.version),
+    ownRowsOnly(),
+  ],
+);
+
+export const appliedMutations = pgTable(
+  'applied_mutations',
+  { userId: owner(), id: uuid().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.id] }), ownRowsOnly()],
+);
