@@ -2,7 +2,7 @@ import type { Change, FormErrors, Result } from '@expat/core';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, type ReactNode } from 'react';
-import { useUnloadGuard } from '@/platform/leave-guard';
+import { useBrowserLeaveGuard } from '@/platform/leave-guard';
 import { useConfirm, type Confirm } from '@/ui/confirm';
 import { leaveScreen } from '@/ui/form-screen';
 import { useClient } from './client-context';
@@ -31,7 +31,7 @@ export function useEditor<Draft extends object>(makeInitial: () => Draft): Edito
   const { confirm, dialog } = useConfirm();
   const isFinished = useRef(false);
 
-  useUnloadGuard(form.isChanged);
+  useBrowserLeaveGuard(form.isChanged, leaveScreen);
   usePreventRemove(form.isChanged, ({ data }) => {
     if (isFinished.current) return navigation.dispatch(data.action);
     void confirm({

@@ -34,7 +34,7 @@ export function SwipeToDelete({ onDelete, children }: { onDelete: () => void; ch
   return (
     <View {...responder.panHandlers}>
       {isSwiping && (
-        <View style={[styles.behind, { backgroundColor: colors.dangerFill }]}>
+        <View style={[styles.behind, styles.untappable, { backgroundColor: colors.dangerFill }]}>
           <Text variant="headline" tone="onFill">
             Delete
           </Text>

@@ -3,8 +3,8 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { SWRConfig } from 'swr';
 import { ClientContext, type OpenDevice } from '@/data/client-context';
 import { watchConnectivity } from '@/platform/connectivity';
+import { databaseClaim } from '@/platform/database-claim';
 import { openDevice } from '@/platform/device';
-import { claimDatabase, reclaimDatabase } from '@/platform/single-tab';
 import { Button } from '@/ui/button';
 import { EmptyState, WholeScreen } from '@/ui/empty-state';
 
@@ -15,8 +15,8 @@ type Opening =
 
 const OWN_CACHE = { provider: () => new Map() };
 
-async function open(onLost: () => void): Promise<OpenDevice> {
-  await claimDatabase(onLost);
+async function open(onWaiting: () => void): Promise<OpenDevice> {
+  await databaseClaim.claim(onWaiting);
   const device = await openDevice();
   return { device, client: await openClient(device) };
 }
@@ -36,11 +36,9 @@ function OpenClient({ opened, children }: { opened: OpenDevice; children: ReactN
 export function ClientProvider({ children }: { children: ReactNode }) {
   const [opening, setOpening] = useState<Opening>({ status: 'opening' });
   useEffect(() => {
-    const settle = (next: Opening) =>
-      setOpening((current) => (current.status === 'opening' ? next : current));
     open(() => setOpening({ status: 'in-another-tab' })).then(
-      (opened) => settle({ status: 'open', opened }),
-      (error: unknown) => settle({ status: 'failed', error: error as Error }),
+      (opened) => setOpening({ status: 'open', opened }),
+      (error: unknown) => setOpening({ status: 'failed', error: error as Error }),
     );
   }, []);
 
@@ -54,7 +52,7 @@ export function ClientProvider({ children }: { children: ReactNode }) {
           title="Open in another tab"
           message="Expat Money works in one tab at a time. Everything you saved is there."
         >
-          <Button label="Use it here" onPress={reclaimDatabase} />
+          <Button label="Use it here" onPress={databaseClaim.takeOver} />
         </EmptyState>
       )}
     </WholeScreen>

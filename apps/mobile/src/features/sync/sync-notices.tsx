@@ -7,6 +7,7 @@ import { blockMessage } from './sync-status';
 /** Says so when sync needs the user, or when changes are waiting for a connection. */
 export function SyncNotices() {
   const blocked = useClientState((state) => state.blocked);
+  const failure = useClientState((state) => state.failure);
   const refusedCount = useClientState((state) => state.refusedCount);
   const waitingCount = useClientState((state) =>
     state.online === false && !state.blocked ? state.pendingCount : 0,
@@ -22,6 +23,7 @@ export function SyncNotices() {
           action={blocked === 'signed-out' ? signIn : undefined}
         />
       )}
+      {failure && <Notice tone="warning" icon="alert" message={`Couldn't sync. ${failure}`} />}
       {refusedCount > 0 && (
         <Notice
           tone="danger"

@@ -17,6 +17,7 @@ export function blockMessage(block: SyncBlock): string {
 /** Where syncing stands, in a few words. */
 export function syncSummary({
   blocked,
+  failure,
   online,
   pendingCount,
   refusedCount,
@@ -25,6 +26,7 @@ export function syncSummary({
   if (blocked) return 'Stopped';
   if (refusedCount > 0) return `${formatCount(refusedCount, 'change')} not synced`;
   if (pendingCount > 0) return `${formatCount(pendingCount, 'change')} waiting`;
+  if (failure) return 'Failed';
   if (online === false) return 'Offline';
   return online === null || completeAfter ? 'Syncing' : 'Up to date';
 }

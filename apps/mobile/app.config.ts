@@ -1,0 +1,54 @@
+import type { ExpoConfig } from 'expo/config';
+
+const isDevelopment = process.env.APP_VARIANT === 'development';
+const appId = `${process.env.APP_ID ?? 'com.example.expatmoney'}${isDevelopment ? '.dev' : ''}`;
+const BLUE = '#0A64D8';
+
+const config: ExpoConfig = {
+  name: isDevelopment ? 'Expat Money Dev' : 'Expat Money',
+  slug: 'expat-money',
+  scheme: 'expatmoney',
+  version: '0.1.0',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    usesAppleSignIn: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: isDevelopment },
+    },
+  },
+  android: {
+    package: appId,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BLUE,
+    },
+    // Expo's template and modules ask for these, and the app uses none of them.
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'VIBRATE',
+    ].map((name) => `android.permission.${name}`),
+  },
+  web: { output: 'single', favicon: './assets/mark.png' },
+  plugins: [
+    'expo-router',
+    'expo-apple-authentication',
+    'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-sqlite', { enableFTS: false }],
+    ['expo-splash-screen', { image: './assets/adaptive-icon.png', imageWidth: 200, backgroundColor: BLUE }],
+    ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
+    '@react-native-community/datetimepicker',
+    './plugins/keep-out-of-icloud',
+  ],
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
+};
+
+export default config;

@@ -1,0 +1,30 @@
+import type { DatabaseClaim } from './database-claim';
+
+const NAME = 'expat-money-database';
+
+/** After a reload, the page before this one may hold the lock a moment longer. */
+const PATIENCE_MS = 500;
+
+/** SQLite's worker holds the files for as long as its page lives, so one tab has them and the others wait. */
+export const databaseClaim: DatabaseClaim = {
+  async claim(onWaiting) {
+    if (!isSecureContext)
+      throw new Error(
+        'A browser can store your data only over HTTPS or on localhost. Open the app at such an address.',
+      );
+    await navigator.storage.getDirectory().catch(() => {
+      throw new Error(
+        "This browser won't let the app store your data. If this is a private window, try a normal one.",
+      );
+    });
+    const timer = setTimeout(onWaiting, PATIENCE_MS);
+    await new Promise<void>((granted) => {
+      // The promise never settles, so the lock is held until the page goes.
+      void navigator.locks.request(NAME, () => new Promise(() => granted()));
+    });
+    clearTimeout(timer);
+    // Reloading ends the worker, and puts this tab at the back of the queue.
+    new BroadcastChannel(NAME).onmessage = () => location.reload();
+  },
+  takeOver: () => new BroadcastChannel(NAME).postMessage('let go'),
+};

@@ -1,0 +1,18 @@
+import type { Device } from '@expat/client';
+import { randomUUID } from 'expo-crypto';
+import { getCalendars } from 'expo-localization';
+import { secrets } from './secrets';
+import { openSqlite } from './sqlite';
+
+export async function openDevice(): Promise<Device> {
+  return {
+    database: await openSqlite(),
+    secrets,
+    fetch: (url, init) => fetch(url, init),
+    nowMs: () => Date.now(),
+    // Hermes remembers the zone that it started in, so Intl would miss a flight.
+    timeZone: () => getCalendars()[0].timeZone ?? 'UTC',
+    newId: () => randomUUID().toLowerCase(),
+    loadRateBundle: async () => (await import('@expat/core/rates.json')).default,
+  };
+}
