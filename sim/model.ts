@@ -1,0 +1,75 @@
+// What every device and the server must end up holding. It imports nothing from the product.
+
+export type Values = Record<string, unknown>;
+
+export interface SentChange {
+  op: 'create' | 'patch' | 'delete';
+  kind: string;
+  id: string;
+  generation?: number;
+  fields?: Values;
+}
+
+interface Entry {
+  kind: string;
+  id: string;
+  generation: number;
+  values: Values;
+  isDeleted: boolean;
+}
+
+const OTHER = '00000000-0000-4000-8000-000000000008';
+const OTHER_INCOME = '00000000-0000-4000-8000-000000000011';
+
+export class Model {
+  private readonly entries = new Map<string, Entry>();
+
+  /** Changes come in the order that the server first accepted them. */
+  apply({ op, kind, id, generation = 0, fields = {} }: SentChange): void {
+    const entry = this.entries.get(`${kind} ${id}`);
+    if (op === 'create' && (!entry || (entry.isDeleted && generation > entry.generation))) {
+      this.entries.set(`${kind} ${id}`, { kind, id, generation, values: { ...fields }, isDeleted: false });
+    } else if (op === 'patch' && entry && !entry.isDeleted) {
+      Object.assign(entry.values, fields);
+    } else if (op === 'delete' && entry && !entry.isDeleted && generation >= entry.generation) {
+      Object.assign(entry, { generation, isDeleted: true });
+    }
+  }
+
+  /** The live records of a kind, by id. A deleted category counts as Other whenever it was deleted. */
+  records(kind: string): Record<string, Values> {
+    const live = [...this.entries.values()].filter((entry) => entry.kind === kind && !entry.isDeleted);
+    return Object.fromEntries(
+      live.map(({ id, values }) => {
+        const isOrphan = this.entries.get(`category ${String(values.categoryId)}`)?.isDeleted;
+        return [
+          id,
+          isOrphan ? { ...values, categoryId: values.type === 'income' ? OTHER_INCOME : OTHER } : values,
+        ];
+      }),
+    );
+  }
+}
+
+/** Hundredths of a unit per dollar, by `date#revision` and then by currency. */
+export type RateTable = Map<string, Record<string, number>>;
+
+/** A transaction's worth in minor units of a currency, from what was entered and the snapshot that it names. */
+export function worth(row: Values, currency: string, rates: RateTable): number {
+  const quotes = rates.get(`${String(row.rateDate)}#${String(row.rateRevision)}`);
+  if (!quotes) throw new Error(`A row names a snapshot that never existed: ${JSON.stringify(row)}`);
+  const minorPerDollar = (code: string) =>
+    BigInt((code === 'USD' ? 100 : (quotes[code] ?? 0)) * (code === 'JPY' ? 1 : 100));
+  const tenths =
+    (10n * BigInt(row.amountMinor as number) * minorPerDollar(currency)) /
+    minorPerDollar(row.currency as string);
+  return Number((tenths + 5n) / 10n);
+}
+
+export function totals(rows: Values[], currency: string, rates: RateTable) {
+  const sum = (wanted: (row: Values) => boolean) =>
+    rows.filter(wanted).reduce((total, row) => total + worth(row, currency, rates), 0);
+  const income = sum((row) => row.type === 'income');
+  const spent = sum((row) => row.type === 'expense') - sum((row) => row.type === 'refund');
+  return { income, spent, saved: income - spent + sum((row) => row.savingsSource === 'elsewhere') };
+}

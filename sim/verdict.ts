@@ -1,0 +1,75 @@
+import type { Client } from '@expat/client';
+import { fieldsOf, type Kind, type Stored } from '@expat/core';
+import type { OpenServer } from '@expat/server';
+import assert from 'node:assert/strict';
+import { totals, worth, type Model, type RateTable } from './model';
+
+function byId<K extends Kind>(kind: K, records: readonly Stored<K>[]) {
+  return Object.fromEntries(records.map((record) => [record.id, fieldsOf(kind, record)]));
+}
+
+export async function checkDevice(
+  name: string,
+  { queries, state }: Client,
+  model: Model,
+  rates: RateTable,
+): Promise<void> {
+  const profile = await queries.profile();
+  assert(profile, `${name} has no profile`);
+  const transactions = await queries.transactions({}, 100_000);
+  const held = {
+    profile: byId('profile', [profile]),
+    category: byId('category', await queries.categories()),
+    transaction: byId('transaction', transactions),
+  };
+  for (const [kind, records] of Object.entries(held))
+    assert.deepEqual(records, model.records(kind), `${name} differs in its ${kind} rows`);
+
+  const { pendingCount, refusedCount, failure } = state();
+  assert.deepEqual(
+    { pendingCount, refusedCount, failure },
+    { pendingCount: 0, refusedCount: 0, failure: null },
+    `${name} has not settled`,
+  );
+  for (const row of transactions)
+    assert.equal(
+      row.shown.local.minor,
+      worth({ ...row }, profile.localCurrency, rates),
+      `${name} shows a wrong amount`,
+    );
+
+  const { income, spent, saved } = (await queries.summary({})).totals;
+  for (const [side, currency] of [
+    ['local', profile.localCurrency],
+    ['usd', 'USD'],
+  ] as const) {
+    const shown = { income: income[side].minor, spent: spent[side].minor, saved: saved[side].minor };
+    assert.deepEqual(
+      shown,
+      totals(Object.values(model.records('transaction')), currency, rates),
+      `${name} has wrong ${side} totals`,
+    );
+  }
+}
+
+/** Straight from Postgres. Its rows are checked through a device that has only ever pulled. */
+export async function checkServerTotals(
+  server: OpenServer,
+  userId: string,
+  model: Model,
+  rates: RateTable,
+): Promise<void> {
+  const cents = (condition: string) =>
+    `(100 * coalesce(sum(amount_usd) filter (where ${condition}), 0))::float8`;
+  const spent = `(${cents("type = 'expense'")} - ${cents("type = 'refund'")})`;
+  const income = cents("type = 'income'");
+  const query = `select ${income} as income, ${spent} as spent, ${income} - ${spent} + ${cents("savings_source = 'elsewhere'")} as saved from transactions`;
+  const { rows } = (await server.services.database.asUser(userId, (tx) => tx.execute(query))) as {
+    rows: unknown[];
+  };
+  assert.deepEqual(
+    rows[0],
+    totals(Object.values(model.records('transaction')), 'USD', rates),
+    'The server has wrong totals',
+  );
+}
