@@ -1,0 +1,94 @@
+import { day, expect, test } from './support/fixtures';
+
+test.beforeEach(({ app }) => app.start());
+
+test("a known merchant's expense takes three taps plus its digits", async ({ app }) => {
+  await app.add({ amount: '900', merchant: 'Ramen Yokocho', category: 'Dining' });
+
+  await app.button('Add').tap();
+  for (const digit of '1250') await app.button(digit).tap();
+  await app.button('Ramen Yokocho').tap();
+  await app.button('Save').tap();
+
+  await expect(app.row('¥1,250')).toContainText(/Ramen Yokocho.*Dining/);
+});
+
+test('a merchant brings its last currency, and its category when typed out', async ({ app }) => {
+  await app.add({ amount: '40', currency: 'British pound', merchant: 'Heathrow Café', category: 'Travel' });
+  await expect(app.row('Heathrow')).toContainText(/£40\.00.*¥7,500\$50\.00/);
+
+  await app.openEditor();
+  await app.field('Merchant').fill('heathrow cafe');
+  await expect(app.choice('Travel')).toBeChecked();
+  await app.button('Heathrow Café').click();
+  await expect(app.button('Currency: GBP')).toBeVisible();
+});
+
+test('bad input gets a message beside each field, and nothing typed is lost', async ({ app }) => {
+  await app.openEditor();
+  await app.fillEditor({ amount: '850.5', merchant: 'x'.repeat(61), date: day(1), note: 'Keep me' });
+  await app.button('Save').click();
+  await expect(app.screen.getByRole('alert')).toHaveText([
+    'The Japanese yen has no decimals.',
+    'Merchant can be at most 60 characters.',
+    'Choose a category.',
+    'Only savings can be dated after today.',
+  ]);
+
+  await app.fillEditor({ amount: '１，２８０', merchant: '<b>x</b>', category: 'Health', date: day(0) });
+  await expect(app.screen.getByRole('alert')).toHaveCount(0);
+  await app.save();
+  await expect(app.row('<b>x</b>')).toContainText(/Keep me.*¥1,280/);
+});
+
+test('leaving a changed form asks first, by button or by the browser', async ({ app }) => {
+  await app.openEditor();
+  await app.fillEditor({ amount: '500' });
+  await app.button('Cancel').click();
+  await app.answer('Keep editing');
+  // Playwright's own goBack waits for a navigation, and this one is meant not to happen.
+  const session = await app.page.context().newCDPSession(app.page);
+  const { entries, currentIndex } = await session.send('Page.getNavigationHistory');
+  await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  await app.answer('Keep editing');
+  await expect(app.field('Amount')).toHaveValue('500');
+
+  await app.button('Cancel').click();
+  await app.answer('Discard');
+  await expect(app.screen).toContainText('Add your first expense');
+});
+
+test('a double tap on Save saves once', async ({ app }) => {
+  await app.openEditor();
+  await app.fillEditor({ amount: '500', category: 'Dining' });
+  await app.button('Save').evaluate((button: HTMLElement) => {
+    button.click();
+    button.click();
+  });
+  await expect(app.rows).toHaveCount(1);
+  await app.page.reload();
+  await expect(app.figure('home-spent')).toContainText('¥500');
+});
+
+test('refunds lower spending, and only savings from elsewhere add to what is saved', async ({ app }) => {
+  await app.add({ type: 'Income', amount: '1000', category: 'Salary' });
+  await app.add({ amount: '9000' });
+  await app.add({ type: 'Refund', amount: '3000' });
+  await app.add({ type: 'Savings', amount: '30000', category: "From income I've logged" });
+  await app.add({ type: 'Savings', amount: '15000', category: 'From elsewhere' });
+
+  await expect(app.figure('home-spent')).toHaveText('¥6,000$40.00');
+  await expect(app.figure('home-income')).toHaveText('¥150,000$1,000.00');
+  await expect(app.figure('home-saved')).toHaveText('¥159,000$1,060.00');
+  await expect(app.screen).toContainText('You set aside ¥30,000 ($200.00)');
+});
+
+test('an edit shows at once, and the editor opens on the edited values', async ({ app }) => {
+  await app.add({ amount: '3000', merchant: 'Aoba Market' });
+  await app.row('Aoba Market').click();
+  await app.fillEditor({ amount: '4500' });
+  await app.save();
+  await expect(app.figure('home-spent')).toHaveText('¥4,500$30.00');
+  await app.row('Aoba Market').click();
+  await expect(app.field('Amount')).toHaveValue('4500');
+});

@@ -1,0 +1,62 @@
+import { expect, test } from './support/fixtures';
+
+test('a category can be added, renamed, archived and deleted', async ({ app }) => {
+  await app.start();
+  await app.openSetting('Categories');
+  await app.button('New category').click();
+  await app.field('Name').fill('dining');
+  await app.button('Save').click();
+  await expect(app.screen).toContainText('You already have a category named Dining.');
+  await app.field('Name').fill('Gym');
+  await app.choice('dumbbell').click();
+  await app.save();
+
+  await app.page.goto(app.url);
+  await app.add({ amount: '7500', merchant: 'Iron Club', category: 'Gym' });
+  await app.openSetting('Categories');
+  await app.button(/^Gym/).click();
+  await app.field('Name').fill('Fitness');
+  await app.page.getByRole('switch', { name: 'Archived' }).click();
+  await app.save();
+
+  await app.page.goto(app.url);
+  await expect(app.row('Iron Club')).toContainText('Fitness');
+  await app.openEditor();
+  await expect(app.choice('Dining')).toBeVisible();
+  await expect(app.choice('Fitness')).toBeHidden();
+
+  await app.page.goto(`${app.url}/categories`);
+  await app.button(/^Fitness/).click();
+  await app.button('Delete').click();
+  await expect(app.dialog).toContainText('Its 1 transaction will move to Other');
+  await app.answer('Move to Other and delete');
+  await app.button(/^Other( Pending)?$/).click();
+  await expect(app.field('Name')).toHaveValue('Other');
+  await expect(app.button('Delete')).toBeHidden();
+  await app.page.goto(app.url);
+  await expect(app.row('Iron Club')).toContainText('Other');
+});
+
+test('a move shows history in the new currency, converts the goal, and can be taken back', async ({
+  app,
+}) => {
+  await app.start();
+  await app.add({ amount: '102' });
+  await app.openSetting('Monthly targets');
+  await app.field('Savings goal').fill('150,000');
+  await app.save();
+
+  await app.openSetting('Country and currency');
+  await app.pick('Country', 'Portugal');
+  await expect(app.screen).toContainText('¥150,000 → €900.00');
+  await app.save();
+  await app.page.goto(app.url);
+  await expect(app.figure('home-spent')).toHaveText('€0.61$0.68');
+  await expect(app.screen).toContainText('Goal €900.00');
+
+  await app.openSetting('Country and currency');
+  await app.pick('Local currency', 'Japanese yen');
+  await app.save();
+  await app.page.goto(app.url);
+  await expect(app.figure('home-spent')).toHaveText('¥102$0.68');
+});

@@ -1,0 +1,66 @@
+import { test as base, expect } from '@playwright/test';
+import { App } from './app';
+import { startTestServer, type TestServer } from './server';
+
+export const TIME_ZONE = 'Asia/Tokyo';
+
+/** A day in the browser's time zone, counted from today. */
+export function day(offset: number): string {
+  return new Date(Date.now() + offset * 86_400_000).toLocaleDateString('en-CA', { timeZone: TIME_ZONE });
+}
+
+export const RATES = { JPY: 150, EUR: 0.9, GBP: 0.8, KRW: 1400, THB: 35 };
+export const LAST_RATE_DAY = day(-2);
+
+interface Fixtures {
+  app: App;
+  /** Opens the app in a browser of its own. */
+  newDevice: (url?: string) => Promise<App>;
+  /** For a test that stops the server or changes its rates. */
+  ownServer: typeof startTestServer;
+}
+
+export const test = base.extend<Fixtures, { server: TestServer }>({
+  timezoneId: TIME_ZONE,
+
+  server: [
+    async ({ browserName: _ }, use) => {
+      const server = await startTestServer({ [day(-60)]: RATES, [LAST_RATE_DAY]: RATES });
+      await use(server);
+      await server.remove();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  async ownServer({ browserName: _ }, use) {
+    const servers: TestServer[] = [];
+    await use(async (rates) => {
+      const server = await startTestServer(rates);
+      servers.push(server);
+      return server;
+    });
+    for (const server of servers) await server.remove();
+  },
+
+  async newDevice({ browser, server }, use) {
+    const apps: App[] = [];
+    const problems: string[] = [];
+    await use(async (url = server.url) => {
+      const context = await browser.newContext();
+      context.on('weberror', (error) => problems.push(String(error.error().stack)));
+      context.on('request', (request) => {
+        if (/^https?:/.test(request.url()) && !request.url().startsWith(url))
+          problems.push(`Left the origin: ${request.url()}`);
+      });
+      const app = new App(await context.newPage(), url);
+      apps.push(app);
+      return app;
+    });
+    for (const app of apps) await app.page.context().close();
+    expect(problems).toEqual([]);
+  },
+
+  app: async ({ newDevice }, use) => use(await newDevice()),
+});
+
+export { expect };

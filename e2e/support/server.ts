@@ -1,0 +1,85 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+const COMMAND = fileURLToPath(new URL('../../apps/server/dist/expat-money.mjs', import.meta.url));
+
+export interface RunningServer {
+  url: string;
+  /** Everything that the command printed up to `readyPattern`. */
+  output: string;
+  stop(): Promise<void>;
+}
+
+/** Runs the built command, as an operator would, on loopback and with no outside rate source. */
+export async function runServer(
+  args: string[],
+  env: Record<string, string>,
+  readyPattern = /http:\/\/\S+:\d+\s/,
+): Promise<RunningServer> {
+  const child = spawn(process.execPath, [COMMAND, ...args], {
+    env: { PATH: process.env.PATH, PORT: '0', RATES_FEED_URL: 'off', ...env },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  const exited = once(child, 'exit');
+  let output = '';
+  await new Promise<void>((resolve, reject) => {
+    const onData = (chunk: Buffer) => {
+      output += chunk.toString();
+      if (readyPattern.test(output)) resolve();
+    };
+    child.stdout.on('data', onData);
+    child.stderr.on('data', onData);
+    void exited.then(() => reject(new Error(`The server stopped before it was ready:\n${output}`)));
+  });
+  return {
+    url: /http:\/\/[^\s"]+:\d+/.exec(output)?.[0] ?? '',
+    output,
+    async stop() {
+      child.kill();
+      await exited;
+    },
+  };
+}
+
+/** Units per USD for each day, as in `{ '2027-03-05': { JPY: 150 } }`. */
+export type RatesByDay = Record<string, Record<string, number>>;
+
+export interface TestServer {
+  url: string;
+  stop(): Promise<void>;
+  /** Starts again at the same address with the same data, and with new rates if given. */
+  start(rates?: RatesByDay): Promise<void>;
+  remove(): Promise<void>;
+}
+
+export async function startTestServer(initialRates: RatesByDay = {}): Promise<TestServer> {
+  const folder = mkdtempSync(join(tmpdir(), 'expat-money-e2e-'));
+  const env = { DATA_DIR: join(folder, 'data'), RATES_FILE: join(folder, 'rates.json') };
+  const launch = (rates: RatesByDay, port: string) => {
+    const records = Object.entries(rates).map(([day, quotes]) => ({
+      source: 'USD',
+      timestamp: Date.parse(day) / 1000,
+      quotes: Object.fromEntries(Object.entries(quotes).map(([code, rate]) => [`USD${code}`, rate])),
+    }));
+    writeFileSync(env.RATES_FILE, JSON.stringify(records));
+    return runServer(['serve'], { ...env, PORT: port });
+  };
+
+  let running = await launch(initialRates, '0');
+  const { url } = running;
+  return {
+    url,
+    stop: () => running.stop(),
+    async start(rates = initialRates) {
+      running = await launch(rates, new URL(url).port);
+    },
+    async remove() {
+      await running.stop();
+      rmSync(folder, { recursive: true, force: true });
+    },
+  };
+}
