@@ -1,0 +1,8 @@
+// The expat-money command, run from a checkout.
+import { buildAll, buildServer, SERVER_COMMAND } from './lib/build.mjs';
+import { run } from './lib/run.mjs';
+
+const args = process.argv.slice(2);
+const onlyAsksForHelp = args.some((arg) => ['help', '--help', '-h'].includes(arg));
+await (onlyAsksForHelp ? buildServer() : buildAll());
+process.exitCode = await run(process.execPath, [SERVER_COMMAND, ...args]);

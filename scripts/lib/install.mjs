@@ -1,0 +1,9 @@
+import { prepare, progress } from './run.mjs';
+import { whenStale } from './stale.mjs';
+
+export function install() {
+  return whenStale({ name: 'install', inputs: ['package-lock.json'], output: 'node_modules' }, async () => {
+    progress('Installing packages (a minute or two, the first time)');
+    await prepare('npm', ['ci', '--include=dev', '--loglevel=error']);
+  });
+}
