@@ -2,10 +2,10 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
+import { join, resolve } from 'node:path';
 
-const COMMAND = fileURLToPath(new URL('../../apps/server/dist/expat-money.mjs', import.meta.url));
+/** npm names the workspace's root. Jest loads this file as CommonJS, which has no `import.meta`. */
+const COMMAND = resolve(process.env.npm_config_local_prefix ?? '.', 'apps/server/dist/expat-money.mjs');
 
 export interface RunningServer {
   url: string;
@@ -26,10 +26,10 @@ export async function runServer(
   });
   const exited = once(child, 'exit');
   let output = '';
-  await new Promise<void>((resolve, reject) => {
+  await new Promise<void>((ready, reject) => {
     const onData = (chunk: Buffer) => {
       output += chunk.toString();
-      if (readyPattern.test(output)) resolve();
+      if (readyPattern.test(output)) ready();
     };
     child.stdout.on('data', onData);
     child.stderr.on('data', onData);

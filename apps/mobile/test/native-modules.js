@@ -1,0 +1,37 @@
+// Stand-ins for the native modules, which need a phone. SQLite and the network behind them are real.
+globalThis.self = globalThis;
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+jest.mock('expo-sqlite', () => ({
+  async openDatabaseAsync() {
+    const database = new (require('node-sqlite3-wasm').Database)();
+    return {
+      execAsync: async (sql) => database.exec(sql),
+      async prepareAsync(sql) {
+        const statement = database.prepare(sql);
+        return {
+          finalizeAsync: async () => statement.finalize(),
+          async executeForRawResultAsync(params) {
+            const rows = statement.all(params).map(Object.values);
+            return { getAllAsync: async () => rows };
+          },
+        };
+      },
+    };
+  },
+}));
+
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    items,
+    getItemAsync: async (key) => items.get(key) ?? null,
+    setItemAsync: async (key, value) => void items.set(key, value),
+    deleteItemAsync: async (key) => void items.delete(key),
+  };
+});
+
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Asia/Tokyo' }] }));
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
