@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { space, type Tone } from './theme';
+import { radius, space, useColors, type Tone } from './theme';
 import { Touchable } from './touchable';
 
 interface RowProps {
@@ -18,6 +18,20 @@ interface RowProps {
   opens?: boolean;
   /** Makes the row one of a set of choices. */
   checked?: boolean;
+}
+
+function RadioMark({ checked }: { checked: boolean }) {
+  const { accentFill, control } = useColors();
+  return (
+    <View
+      style={[
+        styles.radio,
+        checked ? { backgroundColor: accentFill, borderColor: accentFill } : { borderColor: control },
+      ]}
+    >
+      {checked && <Icon name="check" size={15} tone="onFill" />}
+    </View>
+  );
 }
 
 export function Row({
@@ -53,9 +67,7 @@ export function Row({
         )}
       </View>
       {trailing}
-      {checked !== undefined && (
-        <View style={styles.check}>{checked && <Icon name="check" tone="accent" />}</View>
-      )}
+      {checked !== undefined && <RadioMark checked={checked} />}
       {opens && <Icon name="forward" size={18} tone="muted" />}
     </>
   );
@@ -84,5 +96,12 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
   shrinks: { flexShrink: 1 },
-  check: { width: 22 },
+  radio: {
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderRadius: radius.round,
+  },
 });

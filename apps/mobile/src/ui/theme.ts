@@ -7,6 +7,8 @@ const light = {
   raised: '#FFFFFF',
   fill: '#E5E5EB',
   separator: '#DCDCE1',
+  /** The outline or track of a control that is off. */
+  control: '#8E8E96',
   text: '#111114',
   muted: '#5E5E66',
   accent: '#0A64D8',
@@ -33,6 +35,7 @@ const dark: Colors = {
   raised: '#48484C',
   fill: '#2C2C2F',
   separator: '#38383B',
+  control: '#6E6E76',
   text: '#F5F5F7',
   muted: '#A5A5AE',
   accent: '#6AB0FF',

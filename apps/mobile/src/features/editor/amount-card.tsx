@@ -105,8 +105,10 @@ export function AmountCard({
             )}
           </CurrencyPicker>
         </View>
-        <View testID="equivalent" aria-live="polite" style={styles.equivalent}>
-          {worth !== '' && <Text variant="label">{worth}</Text>}
+        <View testID="equivalent" aria-live="polite">
+          <Text variant="label" tone={worth ? 'text' : 'muted'}>
+            {worth || 'How much?'}
+          </Text>
           <Text variant="caption" tone="muted">
             {rate}
           </Text>
@@ -127,12 +129,4 @@ const styles = StyleSheet.create({
     fontVariant: ['tabular-nums'],
   },
   longAmount: { fontSize: 26 },
-  equivalent: {
-    minHeight: 20,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-  },
 });

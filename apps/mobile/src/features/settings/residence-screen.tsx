@@ -1,4 +1,4 @@
-import { CURRENCIES, fail, formatMoney, ok, planRelocation } from '@expat/core';
+import { fail, formatMoney, ok, planRelocation } from '@expat/core';
 import { useLedger } from '@/data/ledger-context';
 import { useEditor } from '@/data/use-editor';
 import { useQuery } from '@/data/use-query';
@@ -30,7 +30,7 @@ export function ResidenceScreen() {
       <ResidenceFields {...draft} error={editor.errors.localCurrency} onChange={editor.update} />
       {draft.localCurrency !== profile.localCurrency && (
         <Notice
-          message={`Past transactions will be shown in the ${CURRENCIES[draft.localCurrency].name}, each at the rate of its own day. What you entered and its dollar value stay the same, and you can change back.`}
+          message={`Past transactions will be shown in ${draft.localCurrency}, each at the rate of its own day. What you entered and its dollar value stay the same, and you can change back.`}
         />
       )}
       {plan?.ok && plan.value.conversions.length > 0 && (

@@ -44,12 +44,26 @@ function useMatches(filter: TransactionFilter) {
   return { matches, items, filterKey, loadMore };
 }
 
-function TotalsStrip({ totals }: { totals: Totals }) {
+const TOTAL_LABELS = {
+  spent: 'Spent',
+  income: 'Income',
+  saved: 'Saved',
+  setAside: 'Set aside',
+  savedElsewhere: 'Saved from elsewhere',
+};
+
+/** Saved is what is left of a whole month, so it means nothing for a part of one. */
+function totalsToShow({ type, categoryId, search }: TransactionFilter): (keyof Totals)[] {
+  if (type === 'savings') return ['setAside', 'savedElsewhere'];
+  return (type ?? categoryId ?? search) ? ['spent', 'income'] : ['spent', 'income', 'saved'];
+}
+
+function TotalsStrip({ totals, names }: { totals: Totals; names: (keyof Totals)[] }) {
   return (
     <View style={styles.totals}>
-      <Figure label="Spent" amount={totals.spent} testID="list-spent" />
-      <Figure label="Income" amount={totals.income} testID="list-income" />
-      <Figure label="Saved" amount={totals.saved} testID="list-saved" />
+      {names.map((name) => (
+        <Figure key={name} label={TOTAL_LABELS[name]} amount={totals[name]} testID={`list-${name}`} />
+      ))}
     </View>
   );
 }
@@ -94,7 +108,9 @@ export function TransactionsScreen() {
         {isLoading ? (
           <Row title="Loading older transactions…" tone="muted" />
         ) : (
-          matches && <TotalsStrip totals={matches.totals} />
+          matches && (
+            <TotalsStrip totals={matches.totals} names={totalsToShow({ type, categoryId, search })} />
+          )
         )}
       </Group>
       {matches?.count === 0 && !isLoading && (
