@@ -30,7 +30,6 @@ export class Phone {
   async restart(): Promise<void> {
     this.close();
     const database = (this.database = openNodeDatabase(this.path));
-    await database.exec('pragma synchronous = off');
     this.statementsToLive = Infinity;
     this.client = await openClient(
       nodeDevice({
@@ -43,6 +42,8 @@ export class Phone {
         },
       }),
     );
+    // No power is cut here, and flushing would take most of the time.
+    await database.exec('pragma synchronous = off');
   }
 
   /** Looks into the file directly, which no kill interrupts. */

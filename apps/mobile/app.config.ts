@@ -48,6 +48,7 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     './plugins/keep-out-of-icloud',
   ],
+  experiments: { reactCompiler: true },
   extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
 };
 

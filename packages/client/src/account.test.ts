@@ -52,11 +52,12 @@ test("with no server, signing in says the spec's words", async () => {
 test("signing out, even offline, leaves nothing of the user in the device's file or its secrets", async () => {
   const path = join(scratchFolder(), 'phone.db');
   const phone = await firstPhone({ database: openNodeDatabase(path) });
+  const onDisk = () => [path, `${path}-wal`].map((file) => readFileSync(file, 'latin1')).join();
   await phone.add({ merchant: 'Private Clinic' });
-  expect(readFileSync(path, 'latin1')).toContain('Private Clinic');
+  expect(onDisk()).toContain('Private Clinic');
   phone.network = NETWORKS.down;
   await phone.signOut();
-  expect(readFileSync(path, 'latin1')).not.toMatch(new RegExp(`private clinic|${phone.login.email}`, 'i'));
+  expect(onDisk()).not.toMatch(new RegExp(`private clinic|${phone.login.email}`, 'i'));
   expect([phone.state().account, await phone.device.secrets.read()]).toEqual([null, null]);
 });
 

@@ -6,7 +6,7 @@ import { NO_CONTENT, request } from './remote/request';
 import { saveTokens } from './remote/session';
 import { authenticate } from './remote/sign-in';
 import type { Store } from './store/store';
-import { wipe } from './store/wipe';
+import { emptyLog, wipe } from './store/wipe';
 import { openLink, type Link } from './sync/link';
 
 export interface AccountKeeper {
@@ -40,6 +40,7 @@ export function keepAccount(device: Device, store: Store, state: StateHolder): A
     link?.cut();
     await store.write(wipe).finally(relink);
     await device.secrets.clear();
+    await store.read(emptyLog);
   }
 
   function endSession(serverUrl: string, refreshToken: string): void {

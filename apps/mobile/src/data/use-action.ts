@@ -15,19 +15,25 @@ export interface Action {
   failure: string | undefined;
 }
 
+/** Work that ends sooner shows no spinner, which would only flicker and delay it. */
+const BUSY_AFTER_MS = 150;
+
 export function useAction(): Action {
   const isRunning = useRef(false);
-  const [state, setState] = useState<Omit<Action, 'run'>>({ busy: false, failure: undefined });
+  const [busy, setBusy] = useState(false);
+  const [failure, setFailure] = useState<string>();
   const run = useCallback((work: () => Promise<void>) => {
     if (isRunning.current) return;
     isRunning.current = true;
-    setState({ busy: true, failure: undefined });
+    setFailure(undefined);
+    const timer = setTimeout(() => setBusy(true), BUSY_AFTER_MS);
     void work()
-      .then(() => undefined, failureMessage)
-      .then((failure) => {
+      .catch((error: unknown) => setFailure(failureMessage(error)))
+      .finally(() => {
+        clearTimeout(timer);
         isRunning.current = false;
-        setState({ busy: false, failure });
+        setBusy(false);
       });
   }, []);
-  return { run, ...state };
+  return { run, busy, failure };
 }

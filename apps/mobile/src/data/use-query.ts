@@ -20,6 +20,7 @@ const LOCAL_READS: SWRConfiguration = {
 export function useQuery<Data>(
   key: readonly unknown[],
   read: (queries: Queries) => Promise<Data>,
+  follows: 'everything' | 'rates' = 'everything',
 ): Data | undefined {
   const client = useClient();
   const isFocused = useIsFocused();
@@ -33,9 +34,9 @@ export function useQuery<Data>(
     };
     if (isStale.current) refresh();
     return client.subscribe((topic) => {
-      if (topic !== 'state') refresh();
+      if (topic === 'rates' || (topic === 'records' && follows === 'everything')) refresh();
     });
-  }, [client, isFocused, mutate]);
+  }, [client, follows, isFocused, mutate]);
 
   if (error) throw error;
   return data;

@@ -6,8 +6,6 @@ const MAX_PREPARED = 64;
 /** Only the async API: on the web the sync one cuts results short. */
 export async function openSqlite(): Promise<SqlDriver> {
   const database = await openDatabaseAsync('expat-money.db');
-  // Nothing else opens the file, and holding its lock saves a read of it before every statement.
-  await database.execAsync('pragma locking_mode = exclusive; pragma journal_mode = truncate');
   /** Least recently used first. */
   const prepared = new Map<string, SQLiteStatement>();
 

@@ -10,6 +10,9 @@ import { StartupError } from '../startup-error';
 /** How long requests under way get to finish when the server stops. */
 const DRAIN_MS = 10_000;
 
+/** Longer than a device's pause between syncs and a proxy's usual 60 s, so neither writes to a closing socket. */
+const KEEP_ALIVE_MS = 65_000;
+
 export function speaksPlainHttpOffLoopback({ HOST, TLS_CERT_FILE, BEHIND_TLS_PROXY }: Settings): boolean {
   return !/^(127(\.\d+){3}|::1|localhost)$/.test(HOST) && !TLS_CERT_FILE && !BEHIND_TLS_PROXY;
 }
@@ -30,6 +33,7 @@ function createHttpServer(
 export async function listen(settings: Settings, fetch: (request: Request) => Promise<Response>) {
   const { HOST, PORT } = settings;
   const server = createHttpServer(settings, fetch);
+  server.keepAliveTimeout = KEEP_ALIVE_MS;
   await once(server.listen(PORT, HOST), 'listening').catch((error: unknown) => {
     const { code } = error as NodeJS.ErrnoException;
     throw new StartupError(

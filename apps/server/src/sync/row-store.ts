@@ -21,7 +21,7 @@ export interface Selection {
 }
 
 export function isAnyOf(column: PgColumn, ids: readonly string[]): SQL {
-  return sql`${column} = any(${`{${ids.join(',')}}`}::text::uuid[])`;
+  return sql`${column} = any(${sql.param(ids)}::uuid[])`;
 }
 
 export async function selectRecords(

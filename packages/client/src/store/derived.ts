@@ -20,7 +20,8 @@ export const DERIVED_COLUMNS = 'shownMinor, merchantKey, noteKey, hasStaleRate';
 
 /** USD until there is a profile. */
 export async function shownCurrency(reader: Reader): Promise<Currency> {
-  return (await reader.all<[Currency]>('select localCurrency from profiles'))[0]?.[0] ?? 'USD';
+  reader.cache.shownCurrency ??= (await reader.all<[Currency]>('select localCurrency from profiles'))[0]?.[0];
+  return reader.cache.shownCurrency ?? 'USD';
 }
 
 async function shownMinor(reader: Reader, row: Priced, currency: Currency): Promise<number> {

@@ -42,6 +42,7 @@ const MIGRATIONS = [
     seq integer primary key, mutationId text not null, kind text not null, id text not null, change text not null,
     acceptedVersion integer, refusal text);
   create index outbox_by_row on outbox (id);
+  create index outbox_pending on outbox (seq) where acceptedVersion is null and refusal is null;
 
   -- The server's state of each row that the outbox touches. It is null for a row that the server has never had.
   create table shadows (id text, kind text, row text, primary key (id, kind)) without rowid;
@@ -51,7 +52,18 @@ const MIGRATIONS = [
   `,
 ];
 
+const SETTINGS = `
+  -- One flush a commit, where a rollback journal takes three.
+  pragma journal_mode = wal;
+  pragma synchronous = full;
+  pragma secure_delete = on;
+  -- 32 MB holds the main index of 300,000 transactions.
+  pragma cache_size = -32000;
+  pragma temp_store = memory`;
+
 export async function migrate(database: SqlDriver): Promise<void> {
+  // Nothing else opens the file, and only then can a browser keep a write-ahead log.
+  await database.exec('pragma locking_mode = exclusive');
   const version = Number((await database.query('pragma user_version', []))[0]?.[0]);
   if (version > MIGRATIONS.length) {
     throw new ClientError(
@@ -59,8 +71,7 @@ export async function migrate(database: SqlDriver): Promise<void> {
       'The data on this device is from a newer version of the app. Update the app to open it.',
     );
   }
-  // Deleted rows are overwritten, and 32 MB of cache holds the main index of 300,000 transactions.
-  await database.exec('pragma secure_delete = on; pragma cache_size = -32000; pragma temp_store = memory');
+  await database.exec(SETTINGS);
   for (const [index, migration] of MIGRATIONS.entries()) {
     if (index >= version)
       await database.exec(`begin; ${migration}; pragma user_version = ${index + 1}; commit`);

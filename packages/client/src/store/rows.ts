@@ -54,6 +54,7 @@ export async function forgetRows(writer: Writer, keys: readonly RowKey[]): Promi
   for (const { kind, id } of keys) {
     await writer.run(`delete from ${TABLES[kind].name} where id = ?`, [id]);
     await writer.run('delete from tombstones where kind = ? and id = ?', [kind, id]);
+    writer.cache.shownCurrency = undefined;
     writer.topics.add('records');
   }
 }
@@ -101,7 +102,9 @@ async function writeRecords(writer: Writer, kind: Kind, rows: readonly Row[]): P
     values,
   );
   await writer.run(`delete from tombstones where kind = ? and id in ${LIST}`, [kind, idList(rows)]);
-  if (kind === 'profile' && (await shownCurrency(writer)) !== currency) await reshow(writer);
+  if (kind !== 'profile') return;
+  writer.cache.shownCurrency = undefined;
+  if ((await shownCurrency(writer)) !== currency) await reshow(writer);
 }
 
 /** Stores rows as given, and everything that follows from them. Each key may appear once. */

@@ -1,4 +1,4 @@
-import type { RateBook } from '@expat/core';
+import type { Currency, RateBook } from '@expat/core';
 import type { Topic } from '../client-api';
 import { ClientError } from '../client-error';
 import type { SqlDriver } from '../ports';
@@ -10,7 +10,7 @@ import { sqlOver, type Sql } from './sql';
 export interface Reader extends Sql {
   meta: Meta;
   /** Kept between turns, and dropped when a write fails. */
-  cache: { rateBook?: RateBook };
+  cache: { rateBook?: RateBook; shownCurrency?: Currency };
 }
 
 /** A transaction. Changes to `meta` are saved with it, and its topics are announced once it has committed. */

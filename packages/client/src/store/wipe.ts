@@ -1,7 +1,7 @@
 import { BUNDLE_REVISION } from '@expat/core';
 import { BLANK_META } from './meta';
 import { ratesChanged } from './snapshots';
-import type { Writer } from './store';
+import type { Reader, Writer } from './store';
 
 /** Erases everything but the bundled rates. It goes by the database's own list of tables, so none can be forgotten. */
 export async function wipe(writer: Writer): Promise<void> {
@@ -11,5 +11,11 @@ export async function wipe(writer: Writer): Promise<void> {
   for (const [name] of tables) await writer.run(`delete from ${name}`);
   await writer.run('delete from snapshots where revision > ?', [BUNDLE_REVISION]);
   writer.meta = { ...BLANK_META, hasRateBundle: writer.meta.hasRateBundle };
+  writer.cache.shownCurrency = undefined;
   ratesChanged(writer);
+}
+
+/** The log still holds what a wipe erased. This can't run inside a transaction. */
+export function emptyLog(reader: Reader): Promise<void> {
+  return reader.run('pragma wal_checkpoint(truncate)');
 }

@@ -42,8 +42,11 @@ export function MerchantField({
 }: Props) {
   // Only typing narrows the suggestions. Tapping one leaves them in place under the finger.
   const [typed, setTyped] = useState(suggestsRecent ? '' : null);
-  const suggestions = useQuery(['merchants', type, typed], async (queries) =>
-    typed === null ? [] : queries.merchants(type, typed, SUGGESTION_COUNT),
+  // They don't follow saves either: the editor's own would only hold up the screen behind it.
+  const suggestions = useQuery(
+    ['merchants', type, typed],
+    async (queries) => (typed === null ? [] : queries.merchants(type, typed, SUGGESTION_COUNT)),
+    'rates',
   );
 
   const exact = typed ? suggestions?.find(({ name }) => searchKey(name) === searchKey(typed)) : undefined;

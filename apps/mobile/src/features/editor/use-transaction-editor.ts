@@ -11,7 +11,7 @@ import { useRef } from 'react';
 import { useClient, useDevice } from '@/data/client-context';
 import { useLedger } from '@/data/ledger-context';
 import { useEditor } from '@/data/use-editor';
-import { useQuery } from '@/data/use-query';
+import { useRateBook } from '@/data/use-rate-book';
 
 /** The editor's draft, and how one choice fills in others. Nothing that the user chose is overwritten by a guess. */
 export function useTransactionEditor(original: TransactionView | undefined) {
@@ -19,7 +19,7 @@ export function useTransactionEditor(original: TransactionView | undefined) {
   const device = useDevice();
   const { profile, categories, today } = useLedger();
   const { localCurrency } = profile;
-  const book = useQuery(['rate-book'], (queries) => queries.rateBook());
+  const book = useRateBook();
   const editor = useEditor(() =>
     original ? draftOfTransaction(original) : blankTransactionDraft(localCurrency, today),
   );

@@ -1,7 +1,7 @@
 import { fail, formatMoney, ok, planRelocation } from '@expat/core';
 import { useLedger } from '@/data/ledger-context';
 import { useEditor } from '@/data/use-editor';
-import { useQuery } from '@/data/use-query';
+import { useRateBook } from '@/data/use-rate-book';
 import { Button } from '@/ui/button';
 import { FormScreen } from '@/ui/form-screen';
 import { Group } from '@/ui/group';
@@ -16,7 +16,7 @@ export function ResidenceScreen() {
     localCurrency: profile.localCurrency,
   }));
   const { draft } = editor;
-  const book = useQuery(['rate-book'], (queries) => queries.rateBook());
+  const book = useRateBook();
   const plan = book && planRelocation(draft, { profile, book, today });
   const save = () =>
     plan && editor.save(() => (plan.ok ? ok(plan.value.changes) : fail({ localCurrency: plan.error })));

@@ -24,3 +24,8 @@ export function groupByDay(
     return isFirst ? [{ kind: 'day', key: date, date, totals: totalsByDay.get(date) }, row] : [row];
   });
 }
+
+/** Every read gives new objects, and only the rows that really differ should be drawn again. */
+export function isSameItem(a: ListItem, b: ListItem): boolean {
+  return JSON.stringify(a) === JSON.stringify(b);
+}

@@ -13,7 +13,7 @@ import { FLOATING_CLEARANCE, pageColumn } from '@/ui/tab-screen';
 import { Text } from '@/ui/text';
 import { radius, space, useColors } from '@/ui/theme';
 import { useToast } from '@/ui/toast';
-import type { ListItem } from './list-items';
+import { isSameItem, type ListItem } from './list-items';
 import { TransactionRow } from './transaction-row';
 import { useDeleteTransaction } from './use-delete-transaction';
 
@@ -99,6 +99,7 @@ export function TransactionList({ items, filterKey, header, onEndReached }: Prop
         renderItem={renderItem}
         estimatedItemSize={56}
         recycleItems
+        itemsAreEqual={isSameItem}
         keyboardShouldPersistTaps="handled"
         onEndReached={onEndReached}
         onEndReachedThreshold={2}
