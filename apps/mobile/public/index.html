@@ -39,6 +39,13 @@
         -webkit-user-select: none;
         outline-offset: -2px;
       }
+      /* Covered screens keep their layout, but aren't painted and take no focus. */
+      [aria-hidden='true'] [role='main'] {
+        content-visibility: hidden;
+      }
+      [aria-hidden='true'] [role='tablist'] {
+        visibility: hidden;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #000;

@@ -5,9 +5,7 @@ import { Platform } from 'react-native';
 export const canChooseServer = Platform.OS !== 'web';
 
 export function builtInServerUrl(): string | null {
-  return canChooseServer
-    ? ((process.env.EXPO_PUBLIC_SERVER_URL as string | undefined) ?? null)
-    : location.origin;
+  return canChooseServer ? (process.env.EXPO_PUBLIC_SERVER_URL ?? null) : location.origin;
 }
 
 const ADDRESS = /^(?:(https?):\/\/)?((?:[a-z0-9.-]+|\[[0-9a-f:]+\])(?::\d{1,5})?)\/*$/;

@@ -1,11 +1,9 @@
 import { ERROR_STATUS, ErrorReplySchema, type ErrorCode } from '@expat/core';
 import { toJsonSchema } from '@valibot/to-json-schema';
-import { describeRoute, type DescribeRouteOptions } from 'hono-openapi';
+import { describeRoute } from 'hono-openapi';
 import { validator } from 'hono/validator';
 import * as v from 'valibot';
 import { ApiError } from './api-error';
-
-type Parameters = NonNullable<DescribeRouteOptions['parameters']>;
 
 /** Rules that JSON Schema can't express are left out of the description, and still enforced. */
 function jsonSchemaOf(schema: v.GenericSchema): object {
@@ -49,7 +47,7 @@ export function describe({ summary, body, query, reply, errors = [], signedIn }:
   return describeRoute({
     summary,
     security: signedIn ? [{ bearer: [] }] : [],
-    parameters: parameters as Parameters,
+    parameters,
     requestBody: body && { required: true, content: jsonContent(body) },
     responses: {
       ...(reply

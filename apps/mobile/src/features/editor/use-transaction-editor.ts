@@ -34,7 +34,7 @@ export function useTransactionEditor(original: TransactionView | undefined) {
     ...editor,
     context: book && { book, localCurrency, today, original },
 
-    chooseType(type: TransactionType) {
+    chooseType: (type: TransactionType) => {
       const keepsCategory = CATEGORY_KIND_OF[type] === CATEGORY_KIND_OF[draft.type];
       chosen.current.category &&= keepsCategory;
       // Pay is in dollars. Once digits are typed, though, they keep the currency they were typed in.
@@ -43,17 +43,17 @@ export function useTransactionEditor(original: TransactionView | undefined) {
       update({ type, currency, date: draft.date, categoryId: keepsCategory ? draft.categoryId : null });
     },
 
-    chooseCurrency(currency: Currency) {
+    chooseCurrency: (currency: Currency) => {
       chosen.current.currency = true;
       update({ currency, amount: draft.amount });
     },
 
-    chooseCategory(categoryId: string) {
+    chooseCategory: (categoryId: string) => {
       chosen.current.category = true;
       update({ categoryId });
     },
 
-    chooseMerchant({ name, categoryId, currency }: KnownMerchant) {
+    chooseMerchant: ({ name, categoryId, currency }: KnownMerchant) => {
       update({
         merchant: name,
         categoryId: chosen.current.category ? draft.categoryId : (usableCategoryId(categoryId) ?? null),
@@ -62,11 +62,11 @@ export function useTransactionEditor(original: TransactionView | undefined) {
     },
 
     /** For a known merchant's name that was typed out in full. */
-    suggestCategory({ categoryId }: KnownMerchant) {
+    suggestCategory: ({ categoryId }: KnownMerchant) => {
       if (!chosen.current.category) update({ categoryId: usableCategoryId(categoryId) ?? null });
     },
 
-    save() {
+    save: () => {
       editor.save(async () => {
         const context = {
           book: await client.queries.rateBook(),

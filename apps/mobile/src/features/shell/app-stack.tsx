@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { useEffect, useMemo } from 'react';
+import { Platform } from 'react-native';
 import { useSWRConfig } from 'swr';
 import { useClientState } from '@/data/client-context';
 import { LedgerContext } from '@/data/ledger-context';
@@ -19,6 +20,14 @@ const PAGES = [
   'sign-in-again',
 ];
 const EDITORS = ['transaction/new', 'transaction/[id]', 'category/new', 'category/[id]'];
+
+/** A browser keeps the layout of what lies under a see-through screen, so going back to it costs little. */
+const EDITOR_OPTIONS = {
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+  animation: 'slide_from_bottom',
+  animationDuration: 250,
+  gestureEnabled: false,
+} as const;
 
 /** Drops everything that was read for a user once they have signed out. */
 function useForgetOnSignOut(userId: string | undefined): void {
@@ -60,11 +69,7 @@ export function AppStack() {
             <Stack.Screen key={name} name={name} />
           ))}
           {EDITORS.map((name) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              options={{ animation: 'slide_from_bottom', animationDuration: 250, gestureEnabled: false }}
-            />
+            <Stack.Screen key={name} name={name} options={EDITOR_OPTIONS} />
           ))}
         </Stack.Protected>
         <Stack.Protected guard={isLoaded && ledger === null}>

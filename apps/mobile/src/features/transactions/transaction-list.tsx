@@ -98,6 +98,7 @@ export function TransactionList({ items, filterKey, header, onEndReached }: Prop
         getItemType={(item) => item.kind}
         renderItem={renderItem}
         estimatedItemSize={56}
+        drawDistance={160}
         recycleItems
         itemsAreEqual={isSameItem}
         keyboardShouldPersistTaps="handled"
