@@ -1,0 +1,31 @@
+// Takes the README's pictures of the demo account.
+import { chromium } from '@playwright/test';
+import { App } from './app';
+import { CHROMIUM, PHONE } from './browser';
+import { startDemo } from './demo';
+
+const demo = await startDemo();
+const browser = await chromium.launch(CHROMIUM);
+try {
+  const page = await browser.newPage({ ...PHONE, deviceScaleFactor: 1.5, timezoneId: 'Asia/Tokyo' });
+  const app = new App(page, demo.url);
+  const shoot = async (name) => {
+    await page.waitForTimeout(600);
+    await page.screenshot({ path: `docs/screenshots/${name}.png` });
+  };
+  await app.signIn(demo.login);
+  await shoot('home');
+
+  await app.openEditor();
+  await app.fillEditor({ amount: '3000', category: 'Groceries' });
+  await shoot('editor');
+  await app.button('Cancel').click();
+  await app.answer('Discard');
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await app.openTab('Transactions');
+  await shoot('transactions-dark');
+} finally {
+  await browser.close();
+  await demo.stop();
+}
