@@ -1,3 +1,4 @@
+import { formatCount } from '../money/format-money';
 import { daysBetween, onCalendar, type Day } from './day';
 import type { Month } from './month';
 
@@ -28,4 +29,11 @@ export function formatMonth(month: Month): string {
 /** `March`. */
 export function formatMonthName(month: Month): string {
   return onCalendar(month).format('MMMM');
+}
+
+/** `due in 3 days`, `due tomorrow`, `due today` or `2 days overdue`. */
+export function formatDueness(due: Day, today: Day): string {
+  const days = daysBetween(today, due);
+  if (days < 0) return `${formatCount(-days, 'day')} overdue`;
+  return `due ${NEARBY_DAYS[days]?.toLowerCase() ?? `in ${formatCount(days, 'day')}`}`;
 }

@@ -30,3 +30,8 @@ export function addMonths(month: Month, count: number): Month {
 export function daysOf(month: Month): DayRange {
   return { from: `${month}-01` as Day, to: `${month}-${onCalendar(month).daysInMonth()}` as Day };
 }
+
+/** That day of the month, or its last if the month is shorter. */
+export function dayIn(month: Month, dayOfMonth: number): Day {
+  return `${month}-${String(Math.min(dayOfMonth, onCalendar(month).daysInMonth())).padStart(2, '0')}` as Day;
+}

@@ -25,3 +25,9 @@ export function readForm<Output>(
     ) as FormErrors<Output>,
   );
 }
+
+/** NaN, which every schema refuses, unless the text is digits alone. */
+export function wholeNumberIn(typed: string): number {
+  const text = typed.normalize('NFKC').trim();
+  return /^\d+$/.test(text) ? Number(text) : NaN;
+}

@@ -16,6 +16,7 @@ test('a move converts the goal from this month on, and leaves earlier months in 
   const portugal = { countryCode: 'PT', localCurrency: 'EUR' };
   const plan = planRelocation(portugal, {
     profile: store.get('profile', USER_ID),
+    budgets: [],
     book: BOOK,
     today: '2027-05-20',
   });

@@ -35,6 +35,14 @@ export interface TransactionFormContext {
   original?: Stored<'transaction'>;
 }
 
+/** What a row that doesn't exist yet needs besides the draft. */
+export interface NewTransaction {
+  id: string;
+  nowMs: number;
+  generation?: number;
+  pays?: { billId: string; billDue: Day };
+}
+
 export function blankTransactionDraft(currency: Currency, today: Day): TransactionDraft {
   return {
     type: 'expense',
@@ -89,7 +97,7 @@ export function priceDraft(
 export function transactionChanges(
   draft: TransactionDraft,
   context: TransactionFormContext,
-  fresh: { id: string; nowMs: number },
+  fresh: NewTransaction,
 ): Result<Change[], FormErrors<TransactionDraft>> {
   const { type, date } = draft;
   const { original, today } = context;
@@ -117,7 +125,9 @@ export function transactionChanges(
 
   const fields = { ...priced.value, ...details };
   if (original) return ok(editChanges('transaction', original, fields));
-  return ok([
-    createChange('transaction', fresh.id, { ...fields, source: 'manual', createdAtMs: fresh.nowMs }),
-  ]);
+  const { id, nowMs, generation, pays } = fresh;
+  const origin = pays
+    ? { source: 'bill' as const, ...pays }
+    : { source: 'manual' as const, billId: null, billDue: null };
+  return ok([createChange('transaction', id, { ...fields, ...origin, createdAtMs: nowMs }, generation)]);
 }

@@ -1,7 +1,7 @@
 import type { Day } from '../calendar/day';
-import { convert } from '../money/convert';
+import { convert, USD_RATE_E8 } from '../money/convert';
 import type { Currency } from '../money/currency';
-import type { Money } from '../money/money';
+import type { DualAmount, Money } from '../money/money';
 import { rateIn, type Snapshot } from './snapshot';
 
 /** Every known snapshot, ordered by day and then by revision. */
@@ -58,4 +58,20 @@ export function ratesOn(
 export function convertOn(book: RateBook, day: Day, amount: Money, to: Currency): Money | undefined {
   const pair = ratesOn(book, day, amount.currency, to);
   return pair && convert(amount, pair.fromE8, to, pair.toE8);
+}
+
+/** What an amount would come to on a day, in a local currency and in USD. */
+export function worthOn(
+  book: RateBook,
+  day: Day,
+  amount: Money,
+  localCurrency: Currency,
+): DualAmount | undefined {
+  const pair = ratesOn(book, day, amount.currency, localCurrency);
+  return (
+    pair && {
+      local: convert(amount, pair.fromE8, localCurrency, pair.toE8),
+      usd: convert(amount, pair.fromE8, 'USD', USD_RATE_E8),
+    }
+  );
 }

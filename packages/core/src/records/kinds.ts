@@ -1,3 +1,5 @@
+import { billType, skipType, type Bill, type Skip } from './bill';
+import { budgetType, type Budget } from './budget';
 import { categoryType, type Category } from './category';
 import { profileType, type Profile } from './profile';
 import type { RecordType } from './record-type';
@@ -7,6 +9,9 @@ import { transactionType, type Transaction } from './transaction';
 export interface Records {
   profile: Profile;
   category: Category;
+  budget: Budget;
+  bill: Bill;
+  skip: Skip;
   transaction: Transaction;
 }
 export type Kind = keyof Records;
@@ -14,6 +19,9 @@ export type Kind = keyof Records;
 export const RECORD_TYPES: { [K in Kind]: RecordType<Records[K]> } = {
   profile: profileType,
   category: categoryType,
+  budget: budgetType,
+  bill: billType,
+  skip: skipType,
   transaction: transactionType,
 };
 

@@ -19,6 +19,9 @@ export const ProfileSchema = v.strictObject({
   ),
   savingsGoal: MonthlyTargetSchema,
   timeZone: TimeZoneSchema,
+  wantsBudgetAlerts: v.boolean(),
+  wantsBillReminders: v.boolean(),
+  hidesAlertAmounts: v.boolean(),
   createdAtMs: EpochMsSchema,
 });
 export type Profile = v.InferOutput<typeof ProfileSchema>;

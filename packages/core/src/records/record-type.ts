@@ -21,6 +21,8 @@ type FieldOf<Fields> = keyof Fields & string;
 export interface Filing<Fields> {
   /** The kind of category that this record needs, or null if it takes none. */
   categoryKind(fields: Fields): Category['kind'] | null;
+  /** It is deleted with its category, where other records move to Other. Its id must be the category's. */
+  goesWithCategory?: boolean;
 }
 
 /** Everything that sync needs to know about one kind of record. */

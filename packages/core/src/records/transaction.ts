@@ -5,6 +5,7 @@ import { AMOUNT_TOO_LARGE, isWithinCap } from '../money/money';
 import { enteredAmount, isPricedConsistently, type Priced } from '../rates/pricing';
 import { RateE8Schema, RevisionSchema } from '../rates/snapshot';
 import { userText } from '../text/user-text';
+import { occurrenceId, WRONG_OCCURRENCE_ID } from './bill';
 import type { Category } from './category';
 import { EpochMsSchema, IdSchema, MinorSchema, PositiveMinorSchema } from './fields';
 import type { Problem, RecordType } from './record-type';
@@ -44,6 +45,9 @@ export const TransactionSchema = v.strictObject({
   merchant: MerchantSchema,
   note: NoteSchema,
   source: v.picklist(['manual', 'scan', 'bill']),
+  /** The bill and the due date that this pays. Deleting the payment makes that date unpaid again. */
+  billId: v.nullable(IdSchema),
+  billDue: v.nullable(DaySchema),
   /** By the device's clock. It orders a day's rows on screen and decides nothing else. */
   createdAtMs: EpochMsSchema,
 });
@@ -90,6 +94,15 @@ function pricingProblem(row: Priced): Problem | undefined {
   };
 }
 
+function paymentProblem(id: string, { source, billId, billDue }: Transaction): Problem | undefined {
+  if (source === 'bill' && billId && billDue)
+    return id === occurrenceId(billId, billDue) ? undefined : { message: WRONG_OCCURRENCE_ID };
+  const isPlain = source !== 'bill' && !billId && !billDue;
+  return isPlain
+    ? undefined
+    : { field: 'billId', message: "A bill's payment, and nothing else, names a bill and a due date." };
+}
+
 export const transactionType: RecordType<Transaction> = {
   schema: TransactionSchema,
   fieldNames: Object.keys(TransactionSchema.entries),
@@ -108,13 +121,14 @@ export const transactionType: RecordType<Transaction> = {
       'rateRevision',
     ],
   ],
-  fixed: ['source', 'createdAtMs'],
+  fixed: ['source', 'billId', 'billDue', 'createdAtMs'],
   filing: { categoryKind: (row) => CATEGORY_KIND_OF[row.type] },
-  check(_id, row, changed, { today }) {
+  check(id, row, changed, { today }) {
     const isRedated = changed.date !== undefined || changed.type !== undefined;
     return (
       classificationProblem(row) ??
       pricingProblem(row) ??
+      paymentProblem(id, row) ??
       (isRedated ? dateProblem(row.type, row.date, addDays(today, SLACK_DAYS)) : undefined)
     );
   },

@@ -6,6 +6,7 @@ import { fail, ok, type Result } from '../result';
 import type { Change } from './change';
 import {
   categoryKeyOf,
+  dependentsOf,
   mergeChange,
   movesOnDelete,
   refileOrphan,
@@ -28,6 +29,7 @@ export function rowsNeeded(changes: readonly Change[]): RowKey[] {
   const need = ({ kind, id }: RowKey) => keys.set(rowKeyText({ kind, id }), { kind, id });
   for (const change of changes) {
     need(change);
+    if (change.op === 'delete') dependentsOf(change).forEach(need);
     const categoryKey = change.op === 'delete' ? undefined : categoryKeyOf(change.fields);
     if (categoryKey && v.is(IdSchema, categoryKey.id)) need(categoryKey);
   }
@@ -110,8 +112,12 @@ export function applyChanges(
 
     const problem = changeProblem(change, merged, read, context);
     if (problem) return fail(problem);
-    if (before && change.op === 'delete') moves.push(...movesOnDelete(before));
     written.set(rowKeyText(change), refileOrphan(merged, read));
+    if (!before || change.op !== 'delete') continue;
+    moves.push(...movesOnDelete(before));
+    for (const dependent of dependentsOf(change).map(read)) {
+      if (dependent?.fields) written.set(rowKeyText(dependent), { ...dependent, fields: null });
+    }
   }
   return ok({ rows: [...written.values()], moves });
 }

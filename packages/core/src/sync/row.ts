@@ -60,23 +60,34 @@ export function categoryKeyOf(fields: Fields | null): RowKey | undefined {
   return typeof fields?.categoryId === 'string' ? { kind: 'category', id: fields.categoryId } : undefined;
 }
 
-/** Files a row under Other if its category has been deleted. */
+/** Deals with a row whose category has been deleted: it is filed under Other, or deleted too. */
 export function refileOrphan(row: Row, read: RowReader): Row {
   const categoryKey = categoryKeyOf(row.fields);
   if (!row.fields || !categoryKey || read(categoryKey)?.fields !== null) return row;
-  const categoryKind = recordType(row.kind).filing?.categoryKind(row.fields);
+  const { filing } = recordType(row.kind);
+  if (filing?.goesWithCategory) return { ...row, fields: null };
+  const categoryKind = filing?.categoryKind(row.fields);
   return categoryKind
     ? { ...row, fields: { ...row.fields, categoryId: OTHER_CATEGORY_ID[categoryKind] } }
     : row;
 }
 
-/** What else has to change when this live row is deleted. */
+/** The rows that are deleted with this one. */
+export function dependentsOf({ kind, id }: RowKey): RowKey[] {
+  return kind === 'category'
+    ? KINDS.filter((other) => recordType(other).filing?.goesWithCategory).map((other) => ({
+        kind: other,
+        id,
+      }))
+    : [];
+}
+
+/** What has to be refiled when this live row is deleted. */
 export function movesOnDelete(row: Row): CategoryMove[] {
   if (row.kind !== 'category' || !row.fields) return [];
   const toCategoryId = OTHER_CATEGORY_ID[(row.fields as Category).kind];
-  return KINDS.filter((kind) => recordType(kind).filing).map((kind) => ({
-    kind,
-    fromCategoryId: row.id,
-    toCategoryId,
-  }));
+  return KINDS.filter((kind) => {
+    const { filing } = recordType(kind);
+    return filing && !filing.goesWithCategory;
+  }).map((kind) => ({ kind, fromCategoryId: row.id, toCategoryId }));
 }

@@ -1,0 +1,44 @@
+import type { Day } from '../calendar/day';
+import { addMonths, dayIn, monthOf } from '../calendar/month';
+import type { Bill } from '../records/bill';
+import type { Stored } from '../records/kinds';
+
+export type Schedule = Pick<Bill, 'firstDue' | 'anchorDay' | 'repeat'>;
+
+const MONTHS_APART = { monthly: 1, yearly: 12 };
+
+/** Counting from the first date, and not from the one before, is what gives 31 Jan, 28 Feb, 31 Mar. */
+export function nthDueDate({ firstDue, anchorDay, repeat }: Schedule, index: number): Day | undefined {
+  if (repeat === 'none') return index === 0 ? firstDue : undefined;
+  return dayIn(addMonths(monthOf(firstDue), index * MONTHS_APART[repeat]), anchorDay);
+}
+
+/** A bill with the due dates that are paid or skipped. */
+export interface BillLedger {
+  bill: Stored<'bill'>;
+  settled: readonly Day[];
+}
+
+/** The dates still to pay up to a day, and then `extra` more. The first is the bill's next due date. */
+export function openDueDates({ bill, settled }: BillLedger, through: Day, extra = 0): Day[] {
+  const isSettled = new Set(settled);
+  const open: Day[] = [];
+  for (let index = 0, beyond = 0; ; index++) {
+    const due = nthDueDate(bill, index);
+    if (!due || (due > through && beyond === extra)) return open;
+    if (isSettled.has(due)) continue;
+    open.push(due);
+    if (due > through) beyond++;
+  }
+}
+
+export function nextDueDate(ledger: BillLedger): Day | undefined {
+  return openDueDates(ledger, ledger.bill.firstDue, 1)[0];
+}
+
+export type DueStatus = 'upcoming' | 'due' | 'overdue';
+
+export function dueStatus(due: Day, today: Day): DueStatus {
+  if (due === today) return 'due';
+  return due < today ? 'overdue' : 'upcoming';
+}
