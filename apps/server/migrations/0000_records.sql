@@ -1,8 +1,63 @@
+CREATE TYPE "public"."bill_reminder_level" AS ENUM('lead', 'due-day');--> statement-breakpoint
+CREATE TYPE "public"."budget_alert_level" AS ENUM('threshold', 'over');--> statement-breakpoint
 CREATE TYPE "public"."rate_source" AS ENUM('bundle', 'feed', 'file');--> statement-breakpoint
+CREATE TYPE "public"."bill_repeat" AS ENUM('none', 'monthly', 'yearly');--> statement-breakpoint
 CREATE TYPE "public"."category_kind" AS ENUM('expense', 'income');--> statement-breakpoint
 CREATE TYPE "public"."savings_source" AS ENUM('income', 'elsewhere');--> statement-breakpoint
 CREATE TYPE "public"."transaction_source" AS ENUM('manual', 'scan', 'bill');--> statement-breakpoint
 CREATE TYPE "public"."transaction_type" AS ENUM('expense', 'income', 'savings', 'refund');--> statement-breakpoint
+CREATE TABLE "bill_reminder_logs" (
+	"user_id" uuid NOT NULL,
+	"bill_id" uuid NOT NULL,
+	"due" date NOT NULL,
+	"level" "bill_reminder_level" NOT NULL,
+	"sent_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "bill_reminder_logs_user_id_bill_id_due_level_pk" PRIMARY KEY("user_id","bill_id","due","level")
+);
+--> statement-breakpoint
+ALTER TABLE "bill_reminder_logs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "budget_alert_logs" (
+	"user_id" uuid NOT NULL,
+	"budget_id" uuid NOT NULL,
+	"month" char(7) NOT NULL,
+	"level" "budget_alert_level" NOT NULL,
+	"sent_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "budget_alert_logs_user_id_budget_id_month_level_pk" PRIMARY KEY("user_id","budget_id","month","level")
+);
+--> statement-breakpoint
+ALTER TABLE "budget_alert_logs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "pending_pushes" (
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"message" jsonb NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"next_attempt_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "pending_pushes_user_id_session_id_key_pk" PRIMARY KEY("user_id","session_id","key")
+);
+--> statement-breakpoint
+ALTER TABLE "pending_pushes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "push_tickets" (
+	"user_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"token" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "push_tickets_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "push_tickets" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "queued_notifications" (
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"message" jsonb NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"was_pushed" boolean NOT NULL,
+	CONSTRAINT "queued_notifications_user_id_session_id_key_pk" PRIMARY KEY("user_id","session_id","key")
+);
+--> statement-breakpoint
+ALTER TABLE "queued_notifications" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "deleted_logins" (
 	"email_hash" text PRIMARY KEY NOT NULL,
 	"password_hash" text NOT NULL,
@@ -25,6 +80,8 @@ CREATE TABLE "sessions" (
 	"id" uuid NOT NULL,
 	"token_hash" text NOT NULL,
 	"previous_token_hash" text,
+	"push_token" text,
+	"known_alert_keys" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "sessions_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
@@ -45,7 +102,8 @@ CREATE TABLE "server_identity" (
 --> statement-breakpoint
 CREATE TABLE "users" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
-	"version" bigint DEFAULT 0 NOT NULL
+	"version" bigint DEFAULT 0 NOT NULL,
+	"alerts_due_at" timestamp with time zone
 );
 --> statement-breakpoint
 ALTER TABLE "users" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -73,6 +131,54 @@ CREATE TABLE "applied_mutations" (
 );
 --> statement-breakpoint
 ALTER TABLE "applied_mutations" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "bill_skips" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"generation" integer NOT NULL,
+	"version" bigint NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"bill_id" uuid NOT NULL,
+	"due" date NOT NULL,
+	CONSTRAINT "bill_skips_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "bill_skips" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "bills" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"generation" integer NOT NULL,
+	"version" bigint NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"name" varchar(60) NOT NULL,
+	"amount" numeric(14, 2) NOT NULL,
+	"currency" char(3) NOT NULL,
+	"category_id" uuid NOT NULL,
+	"first_due" date NOT NULL,
+	"anchor_day" integer NOT NULL,
+	"repeat" "bill_repeat" NOT NULL,
+	"remind_days" integer NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "bills_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "bills" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "budgets" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"generation" integer NOT NULL,
+	"version" bigint NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"category_id" uuid NOT NULL,
+	"limit_local" numeric(14, 2) NOT NULL,
+	"active" boolean NOT NULL,
+	"limit_history" jsonb NOT NULL,
+	"alert_pct" integer NOT NULL,
+	"rollover_from" char(7),
+	CONSTRAINT "budgets_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "one_budget_per_category" CHECK (id = category_id)
+);
+--> statement-breakpoint
+ALTER TABLE "budgets" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "categories" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -101,6 +207,9 @@ CREATE TABLE "profiles" (
 	"savings_goal_local" numeric(14, 2),
 	"savings_goal_history" jsonb NOT NULL,
 	"time_zone" text NOT NULL,
+	"wants_budget_alerts" boolean NOT NULL,
+	"wants_bill_reminders" boolean NOT NULL,
+	"hides_alert_amounts" boolean NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "profiles_user_id_id_pk" PRIMARY KEY("user_id","id"),
 	CONSTRAINT "profile_is_its_user" CHECK (id = user_id)
@@ -140,28 +249,52 @@ CREATE TABLE "transactions" (
 	"rate_revision" integer NOT NULL,
 	"receipt_id" uuid,
 	"source" "transaction_source" NOT NULL,
+	"bill_id" uuid,
+	"bill_due" date,
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "transactions_user_id_id_pk" PRIMARY KEY("user_id","id"),
 	CONSTRAINT "amount_above_zero" CHECK (amount > 0)
 );
 --> statement-breakpoint
 ALTER TABLE "transactions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "bill_reminder_logs" ADD CONSTRAINT "bill_reminder_logs_user_id_users_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "budget_alert_logs" ADD CONSTRAINT "budget_alert_logs_user_id_users_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_pushes" ADD CONSTRAINT "pending_pushes_session" FOREIGN KEY ("user_id","session_id") REFERENCES "public"."sessions"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tickets" ADD CONSTRAINT "push_tickets_user_id_users_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "queued_notifications" ADD CONSTRAINT "queued_notifications_session" FOREIGN KEY ("user_id","session_id") REFERENCES "public"."sessions"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "logins" ADD CONSTRAINT "logins_user_id_users_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_mutations" ADD CONSTRAINT "applied_mutations_user_id_users_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bill_skips" ADD CONSTRAINT "bill_skips_user_id_users_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bills" ADD CONSTRAINT "bills_user_id_users_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "budgets" ADD CONSTRAINT "budgets_user_id_users_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_user_id_users_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_user_id_users_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_user_id_users_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "pending_pushes_by_time" ON "pending_pushes" USING btree ("next_attempt_at");--> statement-breakpoint
+CREATE INDEX "users_by_alerts_due" ON "users" USING btree ("alerts_due_at");--> statement-breakpoint
 CREATE INDEX "rate_snapshots_by_revision" ON "rate_snapshots" USING btree ("revision","date");--> statement-breakpoint
+CREATE INDEX "bill_skips_by_version" ON "bill_skips" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "bills_by_version" ON "bills" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "budgets_by_version" ON "budgets" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "categories_by_version" ON "categories" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "profiles_by_version" ON "profiles" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "tombstones_by_version" ON "tombstones" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "transactions_by_version" ON "transactions" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "transactions_by_date" ON "transactions" USING btree ("user_id","date","id");--> statement-breakpoint
+CREATE INDEX "transactions_by_bill" ON "transactions" USING btree ("user_id","bill_id","bill_due") WHERE bill_id is not null;--> statement-breakpoint
+CREATE POLICY "own_rows" ON "bill_reminder_logs" AS PERMISSIVE FOR ALL TO public USING (user_id = nullif(current_setting('app.user_id', true), '')::uuid) WITH CHECK (user_id = nullif(current_setting('app.user_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_rows" ON "budget_alert_logs" AS PERMISSIVE FOR ALL TO public USING (user_id = nullif(current_setting('app.user_id', true), '')::uuid) WITH CHECK (user_id = nullif(current_setting('app.user_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_rows" ON "pending_pushes" AS PERMISSIVE FOR ALL TO public USING (user_id = nullif(current_setting('app.user_id', true), '')::uuid) WITH CHECK (user_id = nullif(current_setting('app.user_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_rows" ON "push_tickets" AS PERMISSIVE FOR ALL TO public USING (user_id = nullif(current_setting('app.user_id', true), '')::uuid) WITH CHECK (user_id = nullif(current_setting('app.user_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_rows" ON "queued_notifications" AS PERMISSIVE FOR ALL TO public USING (user_id = nullif(current_setting('app.user_id', true), '')::uuid) WITH CHECK (user_id = nullif(current_setting('app.user_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_rows" ON "sessions" AS PERMISSIVE FOR ALL TO public USING (user_id = nullif(current_setting('app.user_id', true), '')::uuid) WITH CHECK (user_id = nullif(current_setting('app.user_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_rows" ON "users" AS PERMISSIVE FOR ALL TO public USING (user_id = nullif(current_setting('app.user_id', true), '')::uuid) WITH CHECK (user_id = nullif(current_setting('app.user_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_rows" ON "applied_mutations" AS PERMISSIVE FOR ALL TO public USING (user_id = nullif(current_setting('app.user_id', true), '')::uuid) WITH CHECK (user_id = nullif(current_setting('app.user_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_rows" ON "bill_skips" AS PERMISSIVE FOR ALL TO public USING (user_id = nullif(current_setting('app.user_id', true), '')::uuid) WITH CHECK (user_id = nullif(current_setting('app.user_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_rows" ON "bills" AS PERMISSIVE FOR ALL TO public USING (user_id = nullif(current_setting('app.user_id', true), '')::uuid) WITH CHECK (user_id = nullif(current_setting('app.user_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "own_rows" ON "budgets" AS PERMISSIVE FOR ALL TO public USING (user_id = nullif(current_setting('app.user_id', true), '')::uuid) WITH CHECK (user_id = nullif(current_setting('app.user_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_rows" ON "categories" AS PERMISSIVE FOR ALL TO public USING (user_id = nullif(current_setting('app.user_id', true), '')::uuid) WITH CHECK (user_id = nullif(current_setting('app.user_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_rows" ON "profiles" AS PERMISSIVE FOR ALL TO public USING (user_id = nullif(current_setting('app.user_id', true), '')::uuid) WITH CHECK (user_id = nullif(current_setting('app.user_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "own_rows" ON "tombstones" AS PERMISSIVE FOR ALL TO public USING (user_id = nullif(current_setting('app.user_id', true), '')::uuid) WITH CHECK (user_id = nullif(current_setting('app.user_id', true), '')::uuid);--> statement-breakpoint

@@ -1,4 +1,7 @@
 import { Cron } from 'croner';
+import { checkPushReceipts, deliverAlerts } from './alerts/deliver';
+import { purgeQueue } from './alerts/local-queue';
+import { raiseAlerts } from './alerts/raise';
 import { purgeExpired } from './auth/purge';
 import { traceOf } from './log';
 import { updateFromFeed, updateFromFile } from './rates/rates-job';
@@ -19,7 +22,21 @@ export const JOBS = {
       await updateFromFeed(services, signal);
     },
   },
-  purge: { schedule: '0 * * * *', run: purgeExpired },
+  alerts: {
+    schedule: '*/15 * * * * *',
+    async run(services, signal) {
+      await raiseAlerts(services, signal);
+      await deliverAlerts(services, signal);
+    },
+  },
+  pushReceipts: { schedule: '*/5 * * * *', run: checkPushReceipts },
+  purge: {
+    schedule: '0 * * * *',
+    async run(services) {
+      await purgeExpired(services);
+      await purgeQueue(services);
+    },
+  },
   tidy: { schedule: '10 * * * *', run: ({ database }) => database.tidy() },
 } satisfies Record<string, Job>;
 

@@ -4,6 +4,7 @@ import { StartupError } from './startup-error';
 
 const ECB_FEEDS = 'https://www.ecb.europa.eu/stats/eurofxref/';
 const APPLE_KEYS = 'https://appleid.apple.com/auth/keys';
+const EXPO_PUSH = 'https://exp.host/--/api/v2/push';
 
 const text = v.string();
 const isWebAddress = (value: string) => /^https?:\/\//.test(value) && URL.canParse(value);
@@ -34,6 +35,12 @@ const SettingsSchema = v.object({
     v.optional(text, APPLE_KEYS),
     v.check(isWebAddress, 'must be an http or https address'),
   ),
+  PUSH_SERVICE: v.optional(v.picklist(['local', 'expo'], 'must be "local" or "expo"'), 'local'),
+  EXPO_PUSH_URL: v.pipe(
+    v.optional(text, EXPO_PUSH),
+    v.check(isWebAddress, 'must be an http or https address'),
+  ),
+  EXPO_ACCESS_TOKEN: v.optional(text),
   TLS_CERT_FILE: v.optional(text),
   TLS_KEY_FILE: v.optional(text),
   BEHIND_TLS_PROXY: v.pipe(

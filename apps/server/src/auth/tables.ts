@@ -1,4 +1,4 @@
-import { pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { ownRowsOnly } from '../db/row-security';
 import { instant, owner } from '../db/tables';
 
@@ -18,6 +18,9 @@ export const sessions = pgTable(
     id: uuid().notNull(),
     tokenHash: text().notNull(),
     previousTokenHash: text(),
+    pushToken: text(),
+    /** The alerts that the device has shown or scheduled by itself. */
+    knownAlertKeys: jsonb().$type<string[]>().notNull().default([]),
     expiresAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.id] }), ownRowsOnly()],

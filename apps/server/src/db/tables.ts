@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { bigint, boolean, check, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, check, index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { ownRowsOnly } from './row-security';
 
 export const instant = () => timestamp({ withTimezone: true });
@@ -10,8 +10,10 @@ export const users = pgTable(
     userId: uuid().primaryKey(),
     /** Counts the user's writes. It is raised under this row's lock, so a pull by version skips nothing. */
     version: bigint({ mode: 'number' }).notNull().default(0),
+    /** When the alerts job next has to look at this user. A write makes that now. */
+    alertsDueAt: instant(),
   },
-  () => [ownRowsOnly()],
+  (table) => [ownRowsOnly(), index('users_by_alerts_due').on(table.alertsDueAt)],
 );
 
 /** Deleting a user deletes every row with this column. */

@@ -8,6 +8,7 @@ import { secureHeaders } from 'hono/secure-headers';
 import { existsSync } from 'node:fs';
 import * as v from 'valibot';
 import { accountRoutes } from '../account/routes';
+import { alertRoutes } from '../alerts/routes';
 import { authRoutes } from '../auth/routes';
 import { rateRoutes } from '../rates/routes';
 import type { Services } from '../services';
@@ -72,6 +73,7 @@ export function createApp(services: Services): Hono {
   app.route('/api/auth', authRoutes(services));
   app.route('/api/account', accountRoutes(services));
   app.route('/api/sync', syncRoutes(services));
+  app.route('/api/alerts', alertRoutes(services));
   app.route('/api/rates', rateRoutes(services));
   app.get(
     '/api/openapi.json',

@@ -1,4 +1,4 @@
-import { addDays, RateRecordSchema, readRateRecord, type Day } from '@expat/core';
+import { RateRecordSchema, readRateRecord, type Day } from '@expat/core';
 import { readFile, stat } from 'node:fs/promises';
 import * as v from 'valibot';
 import type { Reading } from './rate-store';
@@ -15,7 +15,7 @@ function tidied(key: string, value: unknown): unknown {
 }
 
 /** One reading a day. Throws, naming the record and the cause, unless the whole file is sound. */
-export async function readRatesFile(path: string, today: Day): Promise<Reading[]> {
+export async function readRatesFile(path: string): Promise<Reading[]> {
   if ((await stat(path)).size > MAX_FILE_MEGABYTES * 1024 * 1024)
     throw new Error(`it is over ${MAX_FILE_MEGABYTES} MB`);
   const records: unknown = JSON.parse(new TextDecoder().decode(await readFile(path)), tidied);
@@ -30,7 +30,6 @@ export async function readRatesFile(path: string, today: Day): Promise<Reading[]
     const reading = readRateRecord(parsed.output);
     if (Object.keys(reading.quotesE8).length === 0)
       throw refuse('it quotes no supported currency, such as USDJPY');
-    if (reading.date > addDays(today, 1)) throw refuse(`its timestamp is on ${reading.date}, in the future`);
     return { ...reading, timestamp: parsed.output.timestamp };
   });
 

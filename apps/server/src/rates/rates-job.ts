@@ -38,11 +38,7 @@ async function store(
 export async function updateFromFile(services: Services): Promise<void> {
   const path = services.settings.RATES_FILE;
   if (!path) return;
-  await store(
-    services,
-    'file',
-    await readOrExplain(services, 'RATES_FILE', readRatesFile(path, utcDay(services.nowMs()))),
-  );
+  await store(services, 'file', await readOrExplain(services, 'RATES_FILE', readRatesFile(path)));
 }
 
 export async function updateFromFeed(services: Services, signal: AbortSignal): Promise<void> {

@@ -11,7 +11,7 @@ import {
   type Records,
 } from '@expat/core';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { categories, profiles, transactions } from './tables';
+import { bills, billSkips, budgets, categories, profiles, transactions } from './tables';
 
 type SyncColumn = 'userId' | 'id' | 'generation' | 'version' | 'updatedAt';
 export type SyncedTable = PgTable & Record<SyncColumn, PgColumn>;
@@ -60,6 +60,9 @@ export const MAPPINGS: Record<Kind, Mapping> = {
       monthlyIncomeUsdMinor: row.monthlyIncomeUsd === null ? null : minorOf(row.monthlyIncomeUsd, 'USD'),
       savingsGoal: row.savingsGoalHistory,
       timeZone: row.timeZone,
+      wantsBudgetAlerts: row.wantsBudgetAlerts,
+      wantsBillReminders: row.wantsBillReminders,
+      hidesAlertAmounts: row.hidesAlertAmounts,
       createdAtMs: row.createdAt.getTime(),
     }),
   ),
@@ -69,6 +72,51 @@ export const MAPPINGS: Record<Kind, Mapping> = {
     categories,
     (fields) => fields,
     ({ name, icon, color, kind, archived }) => ({ name, icon, color, kind, archived }),
+  ),
+
+  budget: mapping(
+    'budget',
+    budgets,
+    ({ limits, ...same }) => ({
+      ...same,
+      limitLocal: limits.flatMap(({ amount }) => (amount ? amountText(amount) : [])).at(-1) as string,
+      active: Boolean(limits.at(-1)?.amount),
+      limitHistory: limits,
+    }),
+    ({ categoryId, limitHistory, alertPct, rolloverFrom }) => ({
+      categoryId,
+      limits: limitHistory,
+      alertPct,
+      rolloverFrom,
+    }),
+  ),
+
+  bill: mapping(
+    'bill',
+    bills,
+    ({ amountMinor, createdAtMs, ...same }) => ({
+      ...same,
+      amount: decimalOf(amountMinor, same.currency),
+      createdAt: new Date(createdAtMs),
+    }),
+    ({ name, amount, currency, categoryId, firstDue, anchorDay, repeat, remindDays, createdAt }) => ({
+      name,
+      amountMinor: minorOf(amount, currency),
+      currency,
+      categoryId,
+      firstDue,
+      anchorDay,
+      repeat,
+      remindDays,
+      createdAtMs: createdAt.getTime(),
+    }),
+  ),
+
+  skip: mapping(
+    'skip',
+    billSkips,
+    (fields) => fields,
+    ({ billId, due }) => ({ billId, due }),
   ),
 
   transaction: mapping(
@@ -100,6 +148,8 @@ export const MAPPINGS: Record<Kind, Mapping> = {
       merchant: row.merchant,
       note: row.note,
       source: row.source,
+      billId: row.billId,
+      billDue: row.billDue,
       createdAtMs: row.createdAt.getTime(),
     }),
   ),

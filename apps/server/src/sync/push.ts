@@ -76,7 +76,10 @@ export function push(
     };
     let waiting = await claimNew(tx, userId, mutations);
     while (waiting.length > 0) waiting = waiting.slice(await applyBatch(writer, waiting));
-    await tx.update(users).set({ version: writer.version }).where(eq(users.userId, userId));
+    await tx
+      .update(users)
+      .set({ version: writer.version, alertsDueAt: writer.now })
+      .where(eq(users.userId, userId));
     return writer.version;
   });
 }

@@ -1,4 +1,4 @@
-import { SAVINGS_SOURCES, type Kind, type MonthlyTarget } from '@expat/core';
+import { REPEATS, SAVINGS_SOURCES, type Kind, type MonthlyTarget } from '@expat/core';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -53,6 +53,9 @@ export const profiles = pgTable(
     savingsGoalLocal: amount(),
     savingsGoalHistory: jsonb().$type<MonthlyTarget>().notNull(),
     timeZone: text().notNull(),
+    wantsBudgetAlerts: boolean().notNull(),
+    wantsBillReminders: boolean().notNull(),
+    hidesAlertAmounts: boolean().notNull(),
     createdAt: instant().notNull(),
   },
   (table) => [...syncKeys('profiles', table), check('profile_is_its_user', sql`id = user_id`)],
@@ -71,6 +74,47 @@ export const categories = pgTable(
     archived: boolean().notNull(),
   },
   (table) => syncKeys('categories', table),
+);
+
+export const budgets = pgTable(
+  'budgets',
+  {
+    ...syncColumns(),
+    categoryId: uuid().notNull(),
+    /** These two say what the latest steps of `limit_history` do. */
+    limitLocal: amount().notNull(),
+    active: boolean().notNull(),
+    limitHistory: jsonb().$type<MonthlyTarget>().notNull(),
+    alertPct: integer().notNull(),
+    rolloverFrom: char({ length: 7 }),
+  },
+  (table) => [...syncKeys('budgets', table), check('one_budget_per_category', sql`id = category_id`)],
+);
+
+export const billRepeat = pgEnum('bill_repeat', REPEATS);
+
+/** The next due date, the status and the last payment aren't stored: they follow from this, the payments and the skips. */
+export const bills = pgTable(
+  'bills',
+  {
+    ...syncColumns(),
+    name: varchar({ length: 60 }).notNull(),
+    amount: amount().notNull(),
+    currency: currency().notNull(),
+    categoryId: uuid().notNull(),
+    firstDue: date().notNull(),
+    anchorDay: integer().notNull(),
+    repeat: billRepeat().notNull(),
+    remindDays: integer().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => syncKeys('bills', table),
+);
+
+export const billSkips = pgTable(
+  'bill_skips',
+  { ...syncColumns(), billId: uuid().notNull(), due: date().notNull() },
+  (table) => syncKeys('bill_skips', table),
 );
 
 export const transactionType = pgEnum('transaction_type', ['expense', 'income', 'savings', 'refund']);
@@ -98,11 +142,16 @@ export const transactions = pgTable(
     rateRevision: integer().notNull(),
     receiptId: uuid(),
     source: transactionSource().notNull(),
+    billId: uuid(),
+    billDue: date(),
     createdAt: instant().notNull(),
   },
   (table) => [
     ...syncKeys('transactions', table),
     index('transactions_by_date').on(table.userId, table.date, table.id),
+    index('transactions_by_bill')
+      .on(table.userId, table.billId, table.billDue)
+      .where(sql`bill_id is not null`),
     check('amount_above_zero', sql`amount > 0`),
   ],
 );

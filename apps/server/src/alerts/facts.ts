@@ -1,0 +1,108 @@
+import {
+  amountIn,
+  budgetStatus,
+  CURRENCIES,
+  fromDecimal,
+  monthOf,
+  rateBook,
+  spendingByMonth,
+  spendingQuestion,
+  todayIn,
+  type AlertFacts,
+  type BillLedger,
+  type Day,
+  type Kind,
+  type Month,
+  type MonthlyLine,
+  type SpendingQuestion,
+  type Stored,
+} from '@expat/core';
+import { and, between, eq, isNotNull, isNull, sql, sum } from 'drizzle-orm';
+import type { Tx } from '../db/database';
+import { revisionsAfter } from '../rates/rate-store';
+import { selectRecords, type Selection } from '../sync/row-store';
+import { transactions } from '../sync/tables';
+
+const ALL = Number.MAX_SAFE_INTEGER;
+
+async function records<K extends Kind>(
+  tx: Tx,
+  userId: string,
+  kind: K,
+  where?: Selection['where'],
+): Promise<Stored<K>[]> {
+  const rows = await selectRecords(tx, userId, kind, { where, limit: ALL });
+  return rows.map(({ id, generation, fields }) => ({ ...fields, id, generation }) as unknown as Stored<K>);
+}
+
+/** Postgres sums the rows that hold a figure in the currency. The rest, from before a move, are converted one by one. */
+async function spendingLines(
+  tx: Tx,
+  userId: string,
+  { categoryId, days, currency }: SpendingQuestion,
+): Promise<MonthlyLine[]> {
+  const t = transactions;
+  const isAsked = and(
+    eq(t.userId, userId),
+    eq(t.categoryId, categoryId),
+    between(t.date, days.from, days.to),
+  );
+  const held = sql`case ${currency}::text when ${t.currency} then ${t.amount} when ${t.localCurrency} then ${t.amountLocal} when 'USD' then ${t.amountUsd} end`;
+  const month = sql<Month>`to_char(${t.date}, 'YYYY-MM')`;
+  const sums = await tx
+    .select({ month, type: t.type, total: sum(held) })
+    .from(t)
+    .where(isAsked)
+    .groupBy(month, t.type);
+  const others = await records(tx, userId, 'transaction', and(isAsked, isNull(held)));
+  const book = rateBook(others.length > 0 ? await revisionsAfter(tx, 0, undefined, ALL) : []);
+  return [
+    ...sums.map(({ total, ...group }) => ({
+      ...group,
+      localMinor: fromDecimal(total ?? '0', CURRENCIES[currency].decimals),
+    })),
+    ...others.map((row) => ({
+      month: monthOf(row.date),
+      type: row.type,
+      localMinor: amountIn(book, row, currency)?.minor ?? 0,
+    })),
+  ];
+}
+
+async function loadBudgets(tx: Tx, userId: string, month: Month): Promise<AlertFacts['budgets']> {
+  const budgets = await records(tx, userId, 'budget');
+  const categories = budgets.length > 0 ? await records(tx, userId, 'category') : [];
+  const facts = [];
+  for (const budget of budgets) {
+    const question = spendingQuestion(budget, month);
+    const category = categories.find(({ id }) => id === budget.categoryId);
+    if (!question || !category) continue;
+    const status = budgetStatus(budget, question, spendingByMonth(await spendingLines(tx, userId, question)));
+    facts.push({ status, categoryName: category.name });
+  }
+  return facts;
+}
+
+async function loadBills(tx: Tx, userId: string): Promise<BillLedger[]> {
+  const bills = await records(tx, userId, 'bill');
+  if (bills.length === 0) return [];
+  const { billId, billDue } = transactions;
+  const paid = await tx
+    .select({ billId, due: billDue })
+    .from(transactions)
+    .where(and(eq(transactions.userId, userId), isNotNull(billId)));
+  const settled = [...paid, ...(await records(tx, userId, 'skip'))];
+  return bills.map((bill) => ({
+    bill,
+    settled: settled.filter((each) => each.billId === bill.id).map(({ due }) => due as Day),
+  }));
+}
+
+/** Nothing for a user who has yet to finish onboarding. */
+export async function loadAlertFacts(tx: Tx, userId: string, nowMs: number): Promise<AlertFacts | undefined> {
+  const [profile] = await records(tx, userId, 'profile');
+  if (!profile) return undefined;
+  const { timeZone } = profile;
+  const budgets = await loadBudgets(tx, userId, monthOf(todayIn(timeZone, nowMs)));
+  return { profile, budgets, bills: await loadBills(tx, userId), timeZone, nowMs };
+}
