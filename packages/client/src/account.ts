@@ -38,6 +38,8 @@ export function keepAccount(device: Device, store: Store, state: StateHolder): A
 
   async function wipeDevice(): Promise<void> {
     link?.cut();
+    await link?.alerts.idle();
+    await device.notifier.clear();
     await store.write(wipe).finally(relink);
     await device.secrets.clear();
     await store.read(emptyLog);

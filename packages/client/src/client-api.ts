@@ -1,10 +1,15 @@
 import type {
+  AlertMessage,
+  BillLedger,
+  BudgetStatus,
   Change,
   Credentials,
   Currency,
   Day,
   DayRange,
   DualAmount,
+  Money,
+  Month,
   RateBook,
   RowKey,
   Snapshot,
@@ -43,7 +48,7 @@ export interface ClientState {
 }
 
 /** What a listener should read again. */
-export type Topic = 'state' | 'records' | 'rates';
+export type Topic = 'state' | 'records' | 'rates' | 'alerts';
 
 export type SyncMark = { status: 'synced' } | { status: 'pending' } | { status: 'refused'; reason: string };
 
@@ -54,6 +59,23 @@ export type TransactionView = Stored<'transaction'> & {
 };
 
 export type CategoryView = Stored<'category'> & { sync: SyncMark };
+
+/** A budget in one month. Spending is the sum of its rows; the other USD figures are at that month's latest rate. */
+export interface BudgetView {
+  budget: Stored<'budget'> & { sync: SyncMark };
+  category: CategoryView;
+  status: BudgetStatus;
+  spent: DualAmount;
+  limit: DualAmount | undefined;
+  remaining: DualAmount | undefined;
+}
+
+export interface BillView extends BillLedger {
+  bill: Stored<'bill'> & { sync: SyncMark };
+  skipped: readonly Day[];
+}
+
+export type ShownAlert = AlertMessage & { atMs: number; isRead: boolean };
 
 export interface TransactionFilter {
   /** All days if absent. */
@@ -111,6 +133,18 @@ export interface Queries {
   /** Null if there is nothing to offer, or if the user declined and no rates have arrived since. */
   repricingOffer(): Promise<RepricingOffer | null>;
   refusals(): Promise<Refusal[]>;
+  /** The generation with which a record can be created under a derived id, or which it has now. */
+  generationFor(key: RowKey): Promise<number>;
+
+  /** The budgets that have a limit in a month. */
+  budgets(month: Month): Promise<BudgetView[]>;
+  /** Ended ones too. */
+  budgetRecords(): Promise<Stored<'budget'>[]>;
+  suggestedLimit(categoryId: string): Promise<{ limit: Money; monthCount: number } | null>;
+  bills(): Promise<BillView[]>;
+  /** Newest first: the payments of one bill, or of any bill on some days. */
+  payments(scope: { billId: string } | DayRange, limit: number): Promise<TransactionView[]>;
+  recentAlerts(): Promise<ShownAlert[]>;
 }
 
 export type SignInMethod =
@@ -122,7 +156,7 @@ export interface Client {
   state: () => ClientState;
   subscribe(listener: (topic: Topic) => void): () => void;
   queries: Queries;
-  today(): Day;
+  today: () => Day;
 
   /**
    * Checks the changes, then stores their rows and queues them in one SQLite transaction. It never waits for
@@ -143,6 +177,12 @@ export interface Client {
   startSyncing(): () => void;
   /** Call when the network comes or goes, and when the app returns to the foreground. Skips any backoff. */
   networkChanged(isConnected: boolean): void;
+
+  /** Shows the alerts that are due, and schedules the next ones. Syncing in the background does this by itself. */
+  checkAlerts(): Promise<void>;
+  /** For a remote push that arrives while the app is open: whether to show it. */
+  acceptPush(message: AlertMessage): Promise<boolean>;
+  markAlertsRead(): Promise<void>;
 
   authMethods(serverUrl: string): Promise<{ apple: boolean }>;
   /** Fails with `other_account`, changing nothing, if this device holds someone else's data. */

@@ -1,5 +1,6 @@
 import { AuthMethodsReplySchema, todayIn } from '@expat/core';
 import { keepAccount } from './account';
+import { markAllRead } from './alerts/alert-log';
 import type { Client } from './client-api';
 import { holdState } from './client-state';
 import type { Device } from './ports';
@@ -21,16 +22,29 @@ export async function openClient(device: Device): Promise<Client> {
   const today = () => todayIn(device.timeZone(), device.nowMs());
   const syncing = schedule(syncRound({ account, state, today, ratesLoaded }));
 
+  state.subscribe((topic) => {
+    if (topic === 'records') account.link()?.alerts.invalidate();
+  });
+  const checkAlerts = () => ratesLoaded().then(() => account.link()?.alerts.check());
+  // On a schedule of their own, because a sync may be stuck on a bad connection.
+  const alerting = schedule(() =>
+    checkAlerts().then(
+      () => true,
+      () => false,
+    ),
+  );
+
   async function writeAndSync(work: (writer: Writer) => Promise<void>): Promise<void> {
     await ratesLoaded();
     await store.write(work);
+    alerting.nudge();
     syncing.nudge();
   }
 
   return {
     state: state.current,
     subscribe: state.subscribe,
-    queries: queriesOver(store, ratesLoaded),
+    queries: queriesOver(store, ratesLoaded, today),
     today,
 
     commit: (changes) => writeAndSync((writer) => commitChanges(writer, changes, today(), device.newId)),
@@ -48,12 +62,23 @@ export async function openClient(device: Device): Promise<Client> {
     startSyncing() {
       // Gets the rates in while the user signs in. If it fails, whatever needs them tries again and says so.
       ratesLoaded().catch(() => undefined);
-      return syncing.start();
+      const stops = [syncing.start(), alerting.start()];
+      return () => stops.forEach((stop) => stop());
     },
     networkChanged(isConnected) {
+      // The user may be back from allowing notifications in the system's settings.
+      account.link()?.alerts.forgetSchedule();
+      alerting.nudge();
       if (isConnected) syncing.nudge();
       else state.setConnection({ online: false });
     },
+
+    checkAlerts() {
+      account.link()?.alerts.forgetSchedule();
+      return checkAlerts();
+    },
+    acceptPush: async (message) => (await account.link()?.alerts.acceptPush(message)) ?? false,
+    markAlertsRead: () => store.write(markAllRead),
 
     authMethods: (serverUrl) =>
       request(device, serverUrl, { path: '/api/auth/methods', reply: AuthMethodsReplySchema }),

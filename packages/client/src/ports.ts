@@ -1,3 +1,5 @@
+import type { AlertMessage } from '@expat/core';
+
 export type SqlValue = string | number | null;
 
 /** One open SQLite connection. The client never overlaps two calls. */
@@ -15,10 +17,25 @@ export interface SecretStore {
   clear(): Promise<void>;
 }
 
+/** The system's notifications, each identified by its `data.key`. Without permission these do nothing, and don't fail. */
+export interface Notifier {
+  /** Whether notifications can be scheduled for a time when the app is closed. */
+  canSchedule: boolean;
+  show(message: AlertMessage): Promise<void>;
+  /** Replaces one that is scheduled under the same key. */
+  schedule(message: AlertMessage, atMs: number): Promise<void>;
+  cancel(key: string): Promise<void>;
+  /** Cancels what is scheduled, and takes away what is on show. */
+  clear(): Promise<void>;
+  /** For Expo's push service, if this device can have one. */
+  pushToken(): Promise<string | null>;
+}
+
 /** All that the client needs from the device it runs on. */
 export interface Device {
   database: SqlDriver;
   secrets: SecretStore;
+  notifier: Notifier;
   fetch: typeof fetch;
   nowMs(): number;
   /** The IANA zone, read afresh each time. */

@@ -12,6 +12,7 @@ import { storeReadings } from '../../../apps/server/src/rates/rate-store';
 import { openTestServer, PASSWORD, TODAY } from '../../../apps/server/test/test-server';
 import { openClient } from '../src';
 import { nodeDevice } from '../src/node/device';
+import { notificationTray } from './tray';
 
 export { DAY_MS, scratchFolder } from '../../../apps/server/test/test-server';
 export const SERVER_URL = 'http://127.0.0.1';
@@ -41,14 +42,17 @@ export function publishRates(date, rates) {
 export const newLogin = () => ({ email: `${randomUUID()}@example.com`, password: PASSWORD });
 
 /** A client whose network, clock and zone the test can change. `network` gets each request, and a way to deliver it. */
-export async function openPhone(parts = {}) {
+export async function openPhone(parts = {}, trayOptions = {}) {
   const phone = { clockErrorMs: 0, zone: 'Asia/Tokyo', network: (_request, deliver) => deliver() };
+  const nowMs = () => world.server.clock.nowMs + phone.clockErrorMs;
+  phone.tray = notificationTray(nowMs, trayOptions);
   phone.device = nodeDevice({
+    notifier: phone.tray.notifier,
     fetch(url, init) {
       const request = new Request(url, init);
       return phone.network(request, (instead = request) => world.server.fetch(instead));
     },
-    nowMs: () => world.server.clock.nowMs + phone.clockErrorMs,
+    nowMs,
     timeZone: () => phone.zone,
     loadRateBundle: async () => ({ snapshots: bundle.snapshots.slice(-2) }),
     ...parts,
@@ -83,8 +87,8 @@ export async function openPhone(parts = {}) {
 }
 
 /** A new user in Japan, synced. */
-export async function firstPhone(parts) {
-  const phone = await openPhone(parts);
+export async function firstPhone(parts, trayOptions) {
+  const phone = await openPhone(parts, trayOptions);
   phone.login = newLogin();
   await phone.signIn(SERVER_URL, { type: 'sign-up', ...phone.login });
   const draft = { countryCode: 'JP', localCurrency: 'JPY', monthlyIncome: '', savingsGoal: '' };

@@ -1,7 +1,7 @@
 import bundle from '@expat/core/rates.json';
 import sqlite from 'node-sqlite3-wasm';
 import { randomUUID } from 'node:crypto';
-import type { Device, SecretStore, SqlDriver, SqlValue } from '../ports';
+import type { Device, Notifier, SecretStore, SqlDriver, SqlValue } from '../ports';
 
 export interface NodeDatabase extends SqlDriver {
   close(): void;
@@ -30,11 +30,24 @@ export function secretsInMemory(): SecretStore {
   };
 }
 
+const nothing = () => Promise.resolve();
+
+/** Node has no screen to notify on. Alerts still reach the in-app list. */
+export const NO_NOTIFIER: Notifier = {
+  canSchedule: false,
+  show: nothing,
+  schedule: nothing,
+  cancel: nothing,
+  clear: nothing,
+  pushToken: () => Promise.resolve(null),
+};
+
 /** A device for tests, the simulation, the demo and benchmarks. */
 export function nodeDevice(parts: Partial<Device> = {}): Device {
   return {
     database: parts.database ?? openNodeDatabase(),
     secrets: secretsInMemory(),
+    notifier: NO_NOTIFIER,
     fetch,
     nowMs: Date.now,
     timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,

@@ -1,4 +1,4 @@
-import { searchKey } from '@expat/core';
+import { searchKey, type DayRange } from '@expat/core';
 import type { TransactionFilter } from '../client-api';
 import type { SqlValue } from '../ports';
 
@@ -19,4 +19,9 @@ export function conditionOf({ days, type, categoryId, search }: TransactionFilte
     where: terms.map(([text]) => text).join(' and '),
     params: terms.flatMap(([, ...params]) => params),
   };
+}
+
+export function paymentsIn(scope: { billId: string } | DayRange): Condition {
+  if ('billId' in scope) return { where: 'billId = ?', params: [scope.billId] };
+  return { where: 'date between ? and ? and billId is not null', params: [scope.from, scope.to] };
 }

@@ -7,6 +7,7 @@ const { dining, salary } = SEEDED_CATEGORIES;
 async function moveTo(phone, countryCode, localCurrency) {
   const context = {
     profile: await phone.queries.profile(),
+    budgets: await phone.queries.budgetRecords(),
     book: await phone.queries.rateBook(),
     today: phone.today(),
   };

@@ -1,13 +1,18 @@
+import { rowKeyText, type Day } from '@expat/core';
+import { readRecentAlerts } from '../alerts/alert-log';
 import type { Queries } from '../client-api';
+import { loadRows } from '../store/rows';
 import { latestSnapshot, loadRateBook } from '../store/snapshots';
 import type { Store } from '../store/store';
-import { conditionOf } from './filter';
-import { readCategories, readProfile, readRefusals } from './records';
+import { readBills } from './bills';
+import { readBudgets, readSuggestedLimit } from './budgets';
+import { conditionOf, paymentsIn } from './filter';
+import { readAll, readCategories, readProfile, readRefusals } from './records';
 import { readRepricingOffer } from './repricing';
 import { readDailyTotals, readSummary } from './totals';
 import { readDateSpan, readMerchants, readTransactions } from './transactions';
 
-export function queriesOver({ read }: Store, ratesLoaded: () => Promise<void>): Queries {
+export function queriesOver({ read }: Store, ratesLoaded: () => Promise<void>, today: () => Day): Queries {
   const readRates: Store['read'] = (work) => ratesLoaded().then(() => read(work));
   return {
     profile: () => read(readProfile),
@@ -25,5 +30,16 @@ export function queriesOver({ read }: Store, ratesLoaded: () => Promise<void>): 
     rateBook: () => readRates(loadRateBook),
     repricingOffer: () => read(readRepricingOffer),
     refusals: () => read(readRefusals),
+    async generationFor(key) {
+      const row = (await read((reader) => loadRows(reader, [key]))).get(rowKeyText(key));
+      return row?.fields ? row.generation : (row?.generation ?? 0) + 1;
+    },
+
+    budgets: (month) => readRates((reader) => readBudgets(reader, month, today())),
+    budgetRecords: () => read((reader) => readAll(reader, 'budget')),
+    suggestedLimit: (categoryId) => read((reader) => readSuggestedLimit(reader, categoryId, today())),
+    bills: () => read(readBills),
+    payments: (scope, limit) => read((reader) => readTransactions(reader, paymentsIn(scope), limit)),
+    recentAlerts: () => read(readRecentAlerts),
   };
 }

@@ -12,6 +12,7 @@ export interface Meta {
   hasRateBundle: boolean;
   ratesConfirmedOn: Day | null;
   isRepricingDeclined: boolean;
+  hasCheckedAlerts: boolean;
   /** This device's zone when it last looked. */
   timeZone: string | null;
 }
@@ -26,5 +27,6 @@ export const BLANK_META: Meta = {
   hasRateBundle: false,
   ratesConfirmedOn: null,
   isRepricingDeclined: false,
+  hasCheckedAlerts: false,
   timeZone: null,
 };

@@ -9,11 +9,25 @@ const MIGRATIONS = [
   create table profiles (
     id text primary key, generation integer not null,
     countryCode text not null, localCurrency text not null, monthlyIncomeUsdMinor integer,
-    savingsGoal text not null, timeZone text not null, createdAtMs integer not null);
+    savingsGoal text not null, timeZone text not null,
+    wantsBudgetAlerts text not null, wantsBillReminders text not null, hidesAlertAmounts text not null,
+    createdAtMs integer not null);
 
   create table categories (
     id text primary key, generation integer not null,
     name text not null, icon text not null, color text not null, kind text not null, archived text not null);
+
+  create table budgets (
+    id text primary key, generation integer not null,
+    categoryId text not null, limits text not null, alertPct integer not null, rolloverFrom text);
+
+  create table bills (
+    id text primary key, generation integer not null,
+    name text not null, amountMinor integer not null, currency text not null, categoryId text not null,
+    firstDue text not null, anchorDay integer not null, repeat text not null, remindDays integer not null,
+    createdAtMs integer not null);
+
+  create table skips (id text primary key, generation integer not null, billId text not null, due text not null);
 
   create table transactions (
     id text primary key, generation integer not null,
@@ -22,7 +36,7 @@ const MIGRATIONS = [
     rateToUsdE8 integer not null, amountUsdMinor integer not null,
     localCurrency text not null, localRateE8 integer not null, amountLocalMinor integer not null,
     rateDate text not null, rateRevision integer not null,
-    merchant text, note text, source text not null, createdAtMs integer not null,
+    merchant text, note text, source text not null, billId text, billDue text, createdAtMs integer not null,
     -- Derived on each write. shownMinor is the amount in the profile's present local currency.
     shownMinor integer not null, merchantKey text, noteKey text, hasStaleRate integer not null);
 
@@ -30,6 +44,7 @@ const MIGRATIONS = [
   create index transactions_by_date on transactions
     (date, createdAtMs, type, savingsSource, shownMinor, amountUsdMinor, merchantKey, noteKey, categoryId);
   create index transactions_with_stale_rate on transactions (rateDate, date) where hasStaleRate;
+  create index transactions_by_bill on transactions (billId, billDue) where billId is not null;
 
   create view ledger_lines as
     select date, type, savingsSource, categoryId, merchantKey, noteKey, shownMinor as localMinor, amountUsdMinor as usdMinor
@@ -46,6 +61,10 @@ const MIGRATIONS = [
 
   -- The server's state of each row that the outbox touches. It is null for a row that the server has never had.
   create table shadows (id text, kind text, row text, primary key (id, kind)) without rowid;
+
+  create table alerts (
+    key text primary key, status text not null, atMs integer not null, message text not null,
+    isRead integer not null default 0);
 
   create table snapshots (
     date text, revision integer, source text not null, quotesE8 text not null, primary key (date, revision)) without rowid;

@@ -8,8 +8,14 @@ interface Table {
 }
 
 export const TABLES: Record<Kind, Table> = {
-  profile: { name: 'profiles', jsonFields: ['savingsGoal'] },
+  profile: {
+    name: 'profiles',
+    jsonFields: ['savingsGoal', 'wantsBudgetAlerts', 'wantsBillReminders', 'hidesAlertAmounts'],
+  },
   category: { name: 'categories', jsonFields: ['archived'] },
+  budget: { name: 'budgets', jsonFields: ['limits'] },
+  bill: { name: 'bills', jsonFields: [] },
+  skip: { name: 'skips', jsonFields: [] },
   transaction: { name: 'transactions', jsonFields: [] },
 };
 

@@ -12,6 +12,7 @@ export async function wipe(writer: Writer): Promise<void> {
   await writer.run('delete from snapshots where revision > ?', [BUNDLE_REVISION]);
   writer.meta = { ...BLANK_META, hasRateBundle: writer.meta.hasRateBundle };
   writer.cache.shownCurrency = undefined;
+  writer.topics.add('alerts');
   ratesChanged(writer);
 }
 

@@ -24,18 +24,15 @@ export async function commitChanges(
     throw new ClientError('invalid_change', result.error.message, { field: result.error.field });
 
   const { rows } = result.value;
-  const touched = new Set(rows.map(rowKeyText));
+  const written = new Set(rows.map(rowKeyText));
+  const effective = changes.filter((change) => written.has(rowKeyText(change)));
   await saveShadows(
     writer,
     'ignore',
-    rows.map((row) => ({ kind: row.kind, id: row.id, row: before.get(rowKeyText(row)) })),
+    effective.map(({ kind, id }) => ({ kind, id, row: before.get(rowKeyText({ kind, id })) })),
   );
   await writeRows(writer, rows);
-  await enqueue(
-    writer,
-    changes.filter((change) => touched.has(rowKeyText(change))),
-    newId,
-  );
+  await enqueue(writer, effective, newId);
   if (refusedCount > 0) await resendChanged(writer, newId);
   await outboxChanged(writer);
 }

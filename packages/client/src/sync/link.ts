@@ -1,3 +1,4 @@
+import { keepAlerts, type AlertKeeper } from '../alerts/alert-keeper';
 import type { Account } from '../client-api';
 import { ClientError } from '../client-error';
 import type { Device } from '../ports';
@@ -10,6 +11,7 @@ export interface Link {
   account: Account;
   store: Store;
   session: Session;
+  alerts: AlertKeeper;
   isCut(): boolean;
   cut(): void;
 }
@@ -19,7 +21,7 @@ export function openLink(device: Device, store: Store, account: Account): Link {
   function checkLive(): void {
     if (isCut) throw new ClientError('session_expired', 'You have signed out.');
   }
-  return {
+  const link: Omit<Link, 'alerts'> = {
     device,
     account,
     store: {
@@ -39,4 +41,5 @@ export function openLink(device: Device, store: Store, account: Account): Link {
     isCut: () => isCut,
     cut: () => (isCut = true),
   };
+  return { ...link, alerts: keepAlerts(link) };
 }

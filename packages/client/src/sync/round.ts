@@ -16,6 +16,17 @@ const OUTCOMES: Partial<Record<ClientErrorCode, Partial<Connection>>> = {
   epoch_changed: { online: true, blocked: 'server-replaced' },
 };
 
+/** The server has to know of a warning that was shown here before it sees the expense that caused it. */
+async function reportAlertsFirst({ alerts }: Link): Promise<void> {
+  try {
+    await alerts.check();
+    await alerts.report();
+  } catch (error) {
+    // Any other fault comes up again after the push, and must not keep the user's changes from the server.
+    if (error instanceof ClientError && error.code === 'unreachable') throw error;
+  }
+}
+
 interface Parts {
   account: AccountKeeper;
   state: StateHolder;
@@ -41,8 +52,11 @@ export function syncRound({ account, state, today, ratesLoaded }: Parts): () => 
     await fetchRatesIfDue(link);
     if (!link.isCut()) state.setConnection({ online: true });
     if (state.current().blocked === 'signed-out') return {};
+    if (link.store.meta().pendingCount > 0) await reportAlertsFirst(link);
     await pushAll(link);
-    return { blocked: await pullAll(link) };
+    const blocked = await pullAll(link);
+    if (!blocked) await link.alerts.collect();
+    return { blocked };
   }
 
   async function outcomeOf(link: Link, error: unknown): Promise<Partial<Connection>> {

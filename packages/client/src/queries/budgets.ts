@@ -1,0 +1,104 @@
+import {
+  amountIn,
+  budgetStatus,
+  convert,
+  daysOf,
+  money,
+  monthOf,
+  monthsToLearnFrom,
+  rateIn,
+  spendingByMonth,
+  spendingQuestion,
+  suggestedLimitMinor,
+  USD_RATE_E8,
+  type Day,
+  type Money,
+  type Month,
+  type MonthlyLine,
+  type SpendingQuestion,
+  type TransactionType,
+} from '@expat/core';
+import type { BudgetView } from '../client-api';
+import { shownCurrency } from '../store/derived';
+import { latestSnapshot, loadRateBook } from '../store/snapshots';
+import type { Reader } from '../store/store';
+import { conditionOf } from './filter';
+import { readAll, readCategories } from './records';
+import { readDateSpan, readTransactions } from './transactions';
+
+/** Months from before a move are judged in the currency they were set in, so their rows are converted one by one. */
+async function spendingLines(
+  reader: Reader,
+  question: SpendingQuestion,
+): Promise<(MonthlyLine & { usdMinor: number })[]> {
+  const condition = conditionOf(question);
+  if (question.currency === (await shownCurrency(reader))) {
+    const sums = await reader.all<[Month, TransactionType, number, number]>(
+      `select substr(date, 1, 7), type, sum(localMinor), sum(usdMinor) from ledger_lines where ${condition.where} group by 1, 2`,
+      condition.params,
+    );
+    return sums.map(([month, type, localMinor, usdMinor]) => ({ month, type, localMinor, usdMinor }));
+  }
+  const book = await loadRateBook(reader);
+  return (await readTransactions(reader, condition, -1)).map((row) => ({
+    month: monthOf(row.date),
+    type: row.type,
+    localMinor: amountIn(book, row, question.currency)?.minor ?? 0,
+    usdMinor: row.amountUsdMinor,
+  }));
+}
+
+/** In the order of their categories. */
+export async function readBudgets(reader: Reader, month: Month, today: Day): Promise<BudgetView[]> {
+  const budgets = await readAll(reader, 'budget');
+  const rateDay = month < monthOf(today) ? daysOf(month).to : today;
+  const ratesE8 = new Map<string, number | undefined>();
+  const views: BudgetView[] = [];
+
+  for (const category of budgets.length > 0 ? await readCategories(reader) : []) {
+    const budget = budgets.find(({ categoryId }) => categoryId === category.id);
+    const question = budget && spendingQuestion(budget, month);
+    if (!budget || !question) continue;
+    const { currency } = question;
+    if (!ratesE8.has(currency)) {
+      const snapshot = await latestSnapshot(reader, currency, rateDay);
+      ratesE8.set(currency, snapshot ? rateIn(snapshot, currency) : undefined);
+    }
+    const rateE8 = ratesE8.get(currency);
+    const withUsd = (local: Money) =>
+      rateE8 === undefined ? undefined : { local, usd: convert(local, rateE8, 'USD', USD_RATE_E8) };
+
+    const lines = await spendingLines(reader, question);
+    const status = budgetStatus(budget, question, spendingByMonth(lines));
+    const spentUsdMinor =
+      spendingByMonth(lines.map((line) => ({ ...line, localMinor: line.usdMinor }))).get(month) ?? 0;
+    const spent = { local: status.spent, usd: money(spentUsdMinor, 'USD') };
+    views.push({
+      budget,
+      category,
+      status,
+      spent,
+      limit: withUsd(status.limit),
+      remaining: withUsd(status.remaining),
+    });
+  }
+  return views;
+}
+
+export async function readSuggestedLimit(
+  reader: Reader,
+  categoryId: string,
+  today: Day,
+): Promise<{ limit: Money; monthCount: number } | null> {
+  const months = monthsToLearnFrom(today, (await readDateSpan(reader))?.from ?? today);
+  const [first, last] = [months[0], months.at(-1)];
+  if (!first || !last || (reader.meta.completeAfter ?? '') >= daysOf(first).from) return null;
+  const currency = await shownCurrency(reader);
+  const lines = await spendingLines(reader, {
+    categoryId,
+    currency,
+    days: { from: daysOf(first).from, to: daysOf(last).to },
+  });
+  const minor = suggestedLimitMinor(months, spendingByMonth(lines));
+  return minor === undefined ? null : { limit: money(minor, currency), monthCount: months.length };
+}
