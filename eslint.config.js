@@ -48,6 +48,7 @@ export default defineConfig(
     languageOptions: { globals: globals.jest },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  { files: ['apps/mobile/public/*.js'], languageOptions: { globals: globals.serviceworker } },
   layer('packages/core/src/**', [...APPS, ...REACT, '@expat/client', 'node:*']),
   layer('packages/client/src/**', [...APPS, ...REACT, 'node:*'], ['packages/client/src/node/**']),
   layer('apps/mobile/src/**', ['@expat/server', '@expat/client/node', 'node:*']),

@@ -23,6 +23,8 @@ const config: ExpoConfig = {
   android: {
     package: appId,
     allowBackup: false,
+    // Without it, Android 12 and later may hold a 09:00 reminder back.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -38,9 +40,13 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/mark.png' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-apple-authentication',
     'expo-localization',
+    [
+      'expo-notifications',
+      { icon: './assets/adaptive-icon.png', color: BLUE, mode: isDevelopment ? 'development' : 'production' },
+    ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-sqlite', { enableFTS: false }],
     ['expo-splash-screen', { image: './assets/adaptive-icon.png', imageWidth: 200, backgroundColor: BLUE }],

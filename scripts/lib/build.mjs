@@ -24,6 +24,7 @@ async function writeServiceWorker() {
     maximumFileSizeToCacheInBytes: 10_000_000,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/api\//],
+    importScripts: ['/notification-click.js'],
     inlineWorkboxRuntime: true,
     sourcemap: false,
     skipWaiting: true,

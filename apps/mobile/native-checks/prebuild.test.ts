@@ -22,7 +22,10 @@ function prebuild(name, env) {
 
 test('a release build asks for no more than it uses, refuses plain HTTP and stays out of cloud backups', () => {
   const { info, entitlements, appDelegate, manifest } = prebuild('ExpatMoney', {});
-  expect({ ...entitlements }).toEqual({ 'com.apple.developer.applesignin': ['Default'] });
+  expect({ ...entitlements }).toEqual({
+    'com.apple.developer.applesignin': ['Default'],
+    'aps-environment': 'production',
+  });
   expect({ ...info.NSAppTransportSecurity }).toEqual({
     NSAllowsArbitraryLoads: false,
     NSAllowsLocalNetworking: false,
@@ -36,7 +39,7 @@ test('a release build asks for no more than it uses, refuses plain HTTP and stay
   const granted = [
     ...manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*remove)/g),
   ].map(([, name]) => name);
-  expect(granted).toEqual(['INTERNET']);
+  expect(granted).toEqual(['INTERNET', 'SCHEDULE_EXACT_ALARM']);
   expect(manifest).toContain('android:allowBackup="false"');
   expect(manifest).not.toContain('usesCleartextTraffic="true"');
 });

@@ -42,3 +42,30 @@ for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialT
     default: {},
   }));
 }
+
+jest.mock('expo-notifications', () => {
+  const system = { scheduled: new Map(), shown: [], permission: 'undetermined' };
+  const permission = async () => ({ canAskAgain: true, granted: system.permission === 'granted' });
+  return {
+    system,
+    AndroidImportance: { HIGH: 6 },
+    SchedulableTriggerInputTypes: { DATE: 'date' },
+    setNotificationChannelAsync: async () => null,
+    getPermissionsAsync: permission,
+    requestPermissionsAsync: () => permission((system.permission = 'granted')),
+    async scheduleNotificationAsync(request) {
+      if (request.trigger.type === 'date') system.scheduled.set(request.identifier, request);
+      else system.shown.push(request);
+    },
+    cancelScheduledNotificationAsync: async (identifier) => void system.scheduled.delete(identifier),
+    cancelAllScheduledNotificationsAsync: async () => system.scheduled.clear(),
+    dismissAllNotificationsAsync: async () => void system.shown.splice(0),
+    setNotificationHandler: (handler) => (system.handler = handler),
+    getLastNotificationResponse: () => null,
+    clearLastNotificationResponse() {},
+    addNotificationResponseReceivedListener(listener) {
+      system.tap = (request) => listener({ notification: { request } });
+      return { remove() {} };
+    },
+  };
+});

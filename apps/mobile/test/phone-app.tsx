@@ -20,7 +20,7 @@ function nodeFetch(url, { method, headers, body }) {
   });
 }
 
-const PATIENCE = { timeout: 30_000 };
+export const PATIENCE = { timeout: 30_000 };
 
 export const see = async (text) => (await screen.findAllByText(text, {}, PATIENCE))[0];
 

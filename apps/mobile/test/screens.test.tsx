@@ -42,7 +42,7 @@ test('a new user logs an expense, finds it, and opens every other screen', async
   ]) {
     act(() => router.push(route));
     await see(text);
-    await tap('Back');
+    await tap(/^(Back|Cancel)$/);
   }
 
   await tap('Delete account and data');

@@ -1,10 +1,11 @@
 import type { Change, FormErrors, Result } from '@expat/core';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useBrowserLeaveGuard } from '@/platform/leave-guard';
 import { useConfirm, type Confirm } from '@/ui/confirm';
 import { leaveScreen } from '@/ui/form-screen';
+import { useToast } from '@/ui/toast';
 import { useClient } from './client-context';
 import { useAction } from './use-action';
 import { useDraft, type DraftState } from './use-draft';
@@ -15,7 +16,7 @@ export interface Editor<Draft> extends DraftState<Draft> {
   /** Shows the errors, or commits the changes and leaves. */
   save: (read: () => Saving<Draft> | Promise<Saving<Draft>>) => void;
   /** Does some work, and leaves without asking if that gives true. */
-  finish: (work: () => Promise<boolean>) => void;
+  finish: (work: () => Promise<boolean>, leave?: () => void) => void;
   busy: boolean;
   failure: string | undefined;
   confirm: Confirm;
@@ -31,6 +32,10 @@ export function useEditor<Draft extends object>(makeInitial: () => Draft): Edito
   const { confirm, dialog } = useConfirm();
   const isFinished = useRef(false);
 
+  // An earlier action's Undo would lie over the form, just where Save is.
+  const toast = useToast();
+  useEffect(() => toast(null), [toast]);
+
   useBrowserLeaveGuard(form.isChanged, leaveScreen);
   usePreventRemove(form.isChanged, ({ data }) => {
     if (isFinished.current) return navigation.dispatch(data.action);
@@ -42,12 +47,12 @@ export function useEditor<Draft extends object>(makeInitial: () => Draft): Edito
     }).then((yes) => yes && navigation.dispatch(data.action));
   });
 
-  const finish: Editor<Draft>['finish'] = (work) =>
+  const finish: Editor<Draft>['finish'] = (work, leave = leaveScreen) =>
     run(async () => {
       // The screen takes a moment to slide away, and a second tap on Save must not save again.
       if (isFinished.current || !(await work())) return;
       isFinished.current = true;
-      leaveScreen();
+      leave();
     });
 
   const save: Editor<Draft>['save'] = (read) =>

@@ -1,8 +1,11 @@
-import type { Queries } from '@expat/client';
+import type { Queries, Topic } from '@expat/client';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import useSWR, { type SWRConfiguration } from 'swr';
 import { useClient } from './client-context';
+
+/** The changes that make a query read again. */
+export type Following = readonly Topic[];
 
 /** The database is local and says when it changes, so none of swr's network habits apply. */
 const LOCAL_READS: SWRConfiguration = {
@@ -20,10 +23,12 @@ const LOCAL_READS: SWRConfiguration = {
 export function useQuery<Data>(
   key: readonly unknown[],
   read: (queries: Queries) => Promise<Data>,
-  follows: 'everything' | 'rates' = 'everything',
+  follows: Following = ['records', 'rates'],
 ): Data | undefined {
   const client = useClient();
   const isFocused = useIsFocused();
+  // As text, so that a new array with the same topics is no reason to subscribe again.
+  const topics = follows.join();
   const isStale = useRef(false);
   const { data, error, mutate } = useSWR<Data, Error>(key, () => read(client.queries), LOCAL_READS);
 
@@ -34,9 +39,9 @@ export function useQuery<Data>(
     };
     if (isStale.current) refresh();
     return client.subscribe((topic) => {
-      if (topic === 'rates' || (topic === 'records' && follows === 'everything')) refresh();
+      if (topics.includes(topic)) refresh();
     });
-  }, [client, follows, isFocused, mutate]);
+  }, [client, isFocused, mutate, topics]);
 
   if (error) throw error;
   return data;

@@ -3,5 +3,5 @@ import { useQuery } from './use-query';
 
 /** Nothing while it loads. */
 export function useRateBook(): RateBook | undefined {
-  return useQuery(['rate-book'], (queries) => queries.rateBook(), 'rates');
+  return useQuery(['rate-book'], (queries) => queries.rateBook(), ['rates']);
 }

@@ -1,6 +1,7 @@
 import type { Device } from '@expat/client';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
+import { notifications } from './notifications';
 import { secrets } from './secrets';
 import { openSqlite } from './sqlite';
 
@@ -8,6 +9,7 @@ export async function openDevice(): Promise<Device> {
   return {
     database: await openSqlite(),
     secrets,
+    notifier: notifications,
     fetch: (url, init) => fetch(url, init),
     nowMs: () => Date.now(),
     // Hermes remembers the zone that it started in, so Intl would miss a flight.

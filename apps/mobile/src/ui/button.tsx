@@ -51,13 +51,27 @@ interface IconButtonProps {
   icon: IconName;
   onPress: () => void;
   tone?: Tone;
+  /** A count of new things, shown when above zero. */
+  badge?: number;
   disabled?: boolean;
 }
 
-export function IconButton({ label, icon, onPress, tone = 'accent', disabled }: IconButtonProps) {
+export function IconButton({ label, icon, onPress, tone = 'accent', badge = 0, disabled }: IconButtonProps) {
+  const { accentFill } = useColors();
   return (
     <Touchable aria-label={label} onPress={onPress} disabled={disabled} style={styles.iconButton}>
       <Icon name={icon} size={24} tone={tone} />
+      {badge > 0 && (
+        <Text
+          variant="tiny"
+          tone="onFill"
+          centered
+          maxFontSizeMultiplier={1.2}
+          style={[styles.badge, { backgroundColor: accentFill }]}
+        >
+          {badge}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -73,5 +87,15 @@ const styles = StyleSheet.create({
     borderRadius: radius.group,
   },
   label: { flexShrink: 1 },
+  badge: {
+    position: 'absolute',
+    top: 4,
+    right: 2,
+    minWidth: 18,
+    paddingHorizontal: 4,
+    paddingVertical: 2,
+    borderRadius: 9,
+    overflow: 'hidden',
+  },
   iconButton: { alignItems: 'center', borderRadius: radius.round },
 });

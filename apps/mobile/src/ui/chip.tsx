@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -11,18 +10,16 @@ interface Props {
   label?: string;
   onPress: () => void;
   selected?: boolean;
-  leading?: ReactNode;
   /** Shows that a tap opens a list of choices. */
   opens?: boolean;
 }
 
-export function Chip({ text, label, onPress, selected, leading, opens }: Props) {
+export function Chip({ text, label, onPress, selected, opens }: Props) {
   const colors = useColors();
   const tone = selected ? 'onFill' : 'text';
   return (
     <Touchable aria-label={label ?? text} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, { backgroundColor: selected ? colors.accentFill : colors.fill }]}>
-        {leading}
         <Text variant="label" tone={tone} numberOfLines={1} style={styles.text}>
           {text}
         </Text>

@@ -3,14 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { space, useIsWide } from './theme';
 
 /** Stacks its children, or deals them into two columns in a wide window. */
-export function Columns({ children }: { children: ReactNode }) {
+export function Columns({ isTight, children }: { isTight?: boolean; children: ReactNode }) {
   const isWide = useIsWide();
-  if (!isWide) return <View style={styles.stack}>{children}</View>;
+  const stack = { gap: isTight ? space.md : space.lg };
+  if (!isWide) return <View style={stack}>{children}</View>;
   const items = Children.toArray(children);
   return (
-    <View style={styles.pair}>
+    <View style={[styles.pair, stack]}>
       {[0, 1].map((column) => (
-        <View key={column} style={[styles.stack, styles.half]}>
+        <View key={column} style={[stack, styles.half]}>
           {items.filter((_item, index) => index % 2 === column)}
         </View>
       ))}
@@ -19,7 +20,6 @@ export function Columns({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: space.lg },
-  pair: { flexDirection: 'row', gap: space.lg },
+  pair: { flexDirection: 'row' },
   half: { flex: 1 },
 });

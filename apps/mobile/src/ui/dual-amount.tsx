@@ -18,6 +18,8 @@ interface Props {
   align?: 'flex-start' | 'flex-end';
   tone?: Tone;
   plus?: boolean;
+  /** A word after the USD amount, such as "left". */
+  suffix?: string;
   testID?: string;
 }
 
@@ -33,17 +35,28 @@ export function formatDual(amount: DualAmount): string {
 }
 
 /** The local amount, with USD beneath it. */
-export function DualAmountText({ amount, size = 'regular', align = 'flex-end', tone, plus, testID }: Props) {
+export function DualAmountText({
+  amount,
+  size = 'regular',
+  align = 'flex-end',
+  tone,
+  plus,
+  suffix,
+  testID,
+}: Props) {
   const local = formatMoney(amount.local, { plus });
+  const beneath = [!isOneCurrency(amount) && formatMoney(amount.usd, { plus }), suffix]
+    .filter(Boolean)
+    .join(' ');
   const variants = SIZES[size === 'hero' && local.length > HERO_CHARACTERS ? 'large' : size];
   return (
     <View testID={testID} style={styles[align]}>
       <Text variant={variants.local} tone={tone} maxFontSizeMultiplier={size === 'hero' ? 1.2 : 2}>
         {local}
       </Text>
-      {!isOneCurrency(amount) && (
+      {beneath !== '' && (
         <Text variant={variants.usd} tone="muted">
-          {formatMoney(amount.usd, { plus })}
+          {beneath}
         </Text>
       )}
     </View>

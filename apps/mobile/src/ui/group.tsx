@@ -7,6 +7,7 @@ import { Touchable } from './touchable';
 
 /** Lines a separator up with the text of rows that start with a tile. */
 export const TILE_INSET = 64;
+export const ICON_INSET = 50;
 
 export function Separator({ inset = space.md }: { inset?: number }) {
   return <View style={[styles.separator, { marginLeft: inset, backgroundColor: useColors().separator }]} />;

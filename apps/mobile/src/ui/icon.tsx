@@ -2,12 +2,17 @@ import type { LucideIcon } from 'lucide-react-native';
 import alert from 'lucide-react-native/icons/circle-alert';
 import back from 'lucide-react-native/icons/chevron-left';
 import backspace from 'lucide-react-native/icons/delete';
+import bell from 'lucide-react-native/icons/bell';
+import bellOff from 'lucide-react-native/icons/bell-off';
+import calendar from 'lucide-react-native/icons/calendar-clock';
 import check from 'lucide-react-native/icons/check';
 import clear from 'lucide-react-native/icons/circle-x';
 import close from 'lucide-react-native/icons/x';
 import down from 'lucide-react-native/icons/chevron-down';
+import edit from 'lucide-react-native/icons/pencil';
 import exchange from 'lucide-react-native/icons/arrow-left-right';
 import forward from 'lucide-react-native/icons/chevron-right';
+import gauge from 'lucide-react-native/icons/gauge';
 import globe from 'lucide-react-native/icons/globe';
 import hide from 'lucide-react-native/icons/eye-off';
 import home from 'lucide-react-native/icons/house';
@@ -33,12 +38,17 @@ const ICONS = {
   alert,
   back,
   backspace,
+  bell,
+  bellOff,
+  calendar,
   check,
   clear,
   close,
   down,
+  edit,
   exchange,
   forward,
+  gauge,
   globe,
   hide,
   home,

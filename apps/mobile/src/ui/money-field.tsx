@@ -1,27 +1,58 @@
 import { CURRENCIES, type Currency } from '@expat/core';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Chip } from './chip';
+import { CurrencyPicker } from './currency-picker';
 import { Text } from './text';
 import { TextField } from './text-field';
 
-interface Props {
+interface NumberProps {
   label: string;
-  currency: Currency;
   value: string;
   onChange: (text: string) => void;
   placeholder?: string;
   error?: string;
 }
 
-export function MoneyField({ currency, onChange, ...props }: Props) {
+export function NumberField({
+  unit,
+  hasDecimals,
+  onChange,
+  ...props
+}: NumberProps & { unit: ReactNode; hasDecimals?: boolean }) {
   return (
     <TextField
       {...props}
-      inputMode={CURRENCIES[currency].decimals > 0 ? 'decimal' : 'numeric'}
+      inputMode={hasDecimals ? 'decimal' : 'numeric'}
       onChangeText={onChange}
-      trailing={<Text tone="muted">{currency}</Text>}
-      style={styles.amount}
+      trailing={typeof unit === 'string' ? <Text tone="muted">{unit}</Text> : unit}
+      style={styles.number}
     />
   );
 }
 
-const styles = StyleSheet.create({ amount: { textAlign: 'right' } });
+interface ChipProps {
+  currency: Currency;
+  preferred: Currency;
+  onChange: (currency: Currency) => void;
+}
+
+export function CurrencyChip({ currency, ...props }: ChipProps) {
+  return (
+    <CurrencyPicker value={currency} {...props}>
+      {(open) => <Chip text={currency} label={`Currency: ${currency}`} opens onPress={open} />}
+    </CurrencyPicker>
+  );
+}
+
+/** With `choice`, the currency can be changed too. */
+export function MoneyField({
+  currency,
+  choice,
+  ...props
+}: NumberProps & { currency: Currency; choice?: Omit<ChipProps, 'currency'> }) {
+  const unit = choice ? <CurrencyChip currency={currency} {...choice} /> : currency;
+  return <NumberField {...props} unit={unit} hasDecimals={CURRENCIES[currency].decimals > 0} />;
+}
+
+const styles = StyleSheet.create({ number: { textAlign: 'right' } });

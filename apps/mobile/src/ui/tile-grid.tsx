@@ -2,12 +2,19 @@ import { StyleSheet, View } from 'react-native';
 import { CategoryTile, type TileLook } from './category-tile';
 import { Group } from './group';
 import { Text } from './text';
-import { radius, space, useColors } from './theme';
+import { radius, space, useColors, type Tone } from './theme';
 import { Touchable } from './touchable';
+
+export interface TileChoice {
+  value: string;
+  label: string;
+  look: TileLook;
+  detail?: { text: string; tone: Tone };
+}
 
 interface Props {
   label: string;
-  choices: readonly { value: string; label: string; look: TileLook }[];
+  choices: readonly TileChoice[];
   value: string | null;
   /** Names under the tiles. Without them the grid gets a title. */
   showsLabels?: boolean;
@@ -27,7 +34,7 @@ export function TileGrid({ label, choices, value, showsLabels, error, onChange }
             <Touchable
               key={choice.value}
               role="radio"
-              aria-label={choice.label}
+              aria-label={choice.detail ? `${choice.label}, ${choice.detail.text}` : choice.label}
               aria-checked={isChosen}
               onPress={() => onChange(choice.value)}
               style={[
@@ -47,6 +54,17 @@ export function TileGrid({ label, choices, value, showsLabels, error, onChange }
                   style={styles.label}
                 >
                   {choice.label}
+                </Text>
+              )}
+              {choice.detail && (
+                <Text
+                  variant="tiny"
+                  tone={choice.detail.tone}
+                  centered
+                  maxFontSizeMultiplier={1.4}
+                  style={styles.label}
+                >
+                  {choice.detail.text}
                 </Text>
               )}
             </Touchable>

@@ -15,9 +15,10 @@ const SHOWN_WITH_ACTION_MS = 8000;
 /** Clears the tab bar and the Add button. */
 const LIFT = 136;
 
-const ToastContext = createContext<(toast: Toast) => void>(() => undefined);
+const ToastContext = createContext<(toast: Toast | null) => void>(() => undefined);
 
-export function useToast(): (toast: Toast) => void {
+/** Null takes away the one on show. */
+export function useToast(): (toast: Toast | null) => void {
   return useContext(ToastContext);
 }
 

@@ -13,16 +13,15 @@ import { useState } from 'react';
 import { useClient, useDevice } from '@/data/client-context';
 import { useCategory, useLedger } from '@/data/ledger-context';
 import { useEditor } from '@/data/use-editor';
-import { Button, IconButton } from '@/ui/button';
 import { CategoryTile, TILE_COLORS, TILE_ICONS } from '@/ui/category-tile';
-import { FormScreen } from '@/ui/form-screen';
 import { Group } from '@/ui/group';
-import { FailureNotice } from '@/ui/notice';
 import { Segmented } from '@/ui/segmented';
 import { SwitchRow } from '@/ui/switch-row';
 import { TextField } from '@/ui/text-field';
 import { TileGrid } from '@/ui/tile-grid';
+import { EditorScreen } from '../shell/editor-screen';
 import { NotFoundScreen } from '../shell/not-found-screen';
+import { RefusalNotice } from '../sync/sync-marker';
 import { useIsLoadingHistory } from '../sync/sync-status';
 
 const KINDS = [
@@ -47,34 +46,38 @@ function CategoryEditor({ original }: { original?: CategoryView }) {
   const remove = (category: CategoryView) =>
     editor.finish(async () => {
       const { count } = await client.queries.summary({ categoryId: category.id });
-      const isUnused = count === 0 && !isLoadingHistory;
-      const moved = isLoadingHistory ? 'transactions' : formatCount(count, 'transaction');
+      const billCount = (await client.queries.bills()).filter(
+        ({ bill }) => bill.categoryId === category.id,
+      ).length;
+      const hasBudget = (await client.queries.budgetRecords()).some(({ id }) => id === category.id);
+      const moved = [
+        isLoadingHistory ? 'transactions' : count > 0 && formatCount(count, 'transaction'),
+        billCount > 0 && formatCount(billCount, 'bill'),
+      ]
+        .filter(Boolean)
+        .join(' and ');
+      const consequences = [
+        moved ? `Its ${moved} will move to ${heir}.` : 'It has no transactions.',
+        hasBudget && 'Its budget will be removed.',
+        "This can't be undone.",
+      ];
       const isConfirmed = await editor.confirm({
         title: `Delete ${category.name}?`,
-        message: isUnused
-          ? 'It has no transactions.'
-          : `Its ${moved} will move to ${heir}, and that can't be undone. To keep them apart, archive it instead.`,
-        confirmLabel: isUnused ? 'Delete' : `Move to ${heir} and delete`,
+        message: consequences.filter(Boolean).join(' '),
+        confirmLabel: moved ? `Move to ${heir} and delete` : 'Delete',
       });
       if (isConfirmed) await client.commit([deleteChange('category', category)]);
       return isConfirmed;
     });
 
   return (
-    <FormScreen
+    <EditorScreen
       title={original ? 'Edit category' : 'New category'}
-      leave="close"
-      accessory={
-        isRemovable && (
-          <IconButton label="Delete" icon="trash" tone="danger" onPress={() => remove(original)} />
-        )
-      }
-      failure={editor.failure}
-      footer={<Button label="Save" busy={editor.busy} onPress={save} />}
+      editor={editor}
+      onSave={save}
+      onDelete={isRemovable ? () => remove(original) : undefined}
     >
-      {original?.sync.status === 'refused' && (
-        <FailureNotice message={`Not synced. ${original.sync.reason}`} />
-      )}
+      <RefusalNotice sync={original?.sync} />
       {!original && (
         <Segmented
           label="Used for"
@@ -115,8 +118,7 @@ function CategoryEditor({ original }: { original?: CategoryView }) {
         value={draft.icon}
         onChange={(icon) => update({ icon })}
       />
-      {editor.dialog}
-    </FormScreen>
+    </EditorScreen>
   );
 }
 

@@ -15,9 +15,8 @@ import {
 } from '@expat/core';
 import { StyleSheet, View } from 'react-native';
 import { useLedger } from '@/data/ledger-context';
-import { Chip } from '@/ui/chip';
-import { CurrencyPicker } from '@/ui/currency-picker';
-import { Group } from '@/ui/group';
+import { FieldError } from '@/ui/field-error';
+import { CurrencyChip } from '@/ui/money-field';
 import { Text } from '@/ui/text';
 import { Input } from '@/ui/text-field';
 import { space, type } from '@/ui/theme';
@@ -81,40 +80,35 @@ export function AmountCard({
   const { localCurrency } = useLedger().profile;
   const { worth, rate } = context ? describe(draft, context) : { worth: '', rate: '' };
   return (
-    <Group error={error}>
-      <View style={styles.card}>
-        <View style={styles.line}>
-          {/* A real input, for hardware keyboards and pasting. The keypad stands in for the system keyboard. */}
-          <Input
-            label="Amount"
-            placeholder="0"
-            inputMode="none"
-            showSoftInputOnFocus={false}
-            autoFocus={autoFocus}
-            aria-invalid={error !== undefined}
-            maxFontSizeMultiplier={1.2}
-            value={draft.amount}
-            onFocus={onFocus}
-            onChangeText={onAmount}
-            onSubmitEditing={onSubmit}
-            style={[styles.amount, draft.amount.length > LONG_AMOUNT && styles.longAmount]}
-          />
-          <CurrencyPicker value={draft.currency} preferred={localCurrency} onChange={onCurrency}>
-            {(open) => (
-              <Chip text={draft.currency} label={`Currency: ${draft.currency}`} opens onPress={open} />
-            )}
-          </CurrencyPicker>
-        </View>
-        <View testID="equivalent" aria-live="polite">
-          <Text variant="label" tone={worth ? 'text' : 'muted'}>
-            {worth || 'How much?'}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {rate}
-          </Text>
-        </View>
+    <View style={styles.card}>
+      <View style={styles.line}>
+        {/* A real input, for hardware keyboards and pasting. The keypad stands in for the system keyboard. */}
+        <Input
+          label="Amount"
+          placeholder="0"
+          inputMode="none"
+          showSoftInputOnFocus={false}
+          autoFocus={autoFocus}
+          aria-invalid={error !== undefined}
+          maxFontSizeMultiplier={1.2}
+          value={draft.amount}
+          onFocus={onFocus}
+          onChangeText={onAmount}
+          onSubmitEditing={onSubmit}
+          style={[styles.amount, draft.amount.length > LONG_AMOUNT && styles.longAmount]}
+        />
+        <CurrencyChip currency={draft.currency} preferred={localCurrency} onChange={onCurrency} />
       </View>
-    </Group>
+      <View testID="equivalent" aria-live="polite">
+        <Text variant="label" tone={worth ? 'text' : 'muted'}>
+          {worth || 'How much?'}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {rate}
+        </Text>
+      </View>
+      <FieldError message={error} />
+    </View>
   );
 }
 

@@ -46,7 +46,7 @@ export function MerchantField({
   const suggestions = useQuery(
     ['merchants', type, typed],
     async (queries) => (typed === null ? [] : queries.merchants(type, typed, SUGGESTION_COUNT)),
-    'rates',
+    [],
   );
 
   const exact = typed ? suggestions?.find(({ name }) => searchKey(name) === searchKey(typed)) : undefined;

@@ -1,16 +1,15 @@
 import type { TransactionView } from '@expat/client';
-import { CATEGORY_KIND_OF, CURRENCIES, latestDayFor } from '@expat/core';
+import { CATEGORY_KIND_OF, CURRENCIES, isDay, latestDayFor, monthOf } from '@expat/core';
 import { useState } from 'react';
 import { useLedger } from '@/data/ledger-context';
-import { Button, IconButton } from '@/ui/button';
 import { DateField } from '@/ui/date-field';
-import { FormScreen } from '@/ui/form-screen';
 import { Group } from '@/ui/group';
-import { FailureNotice } from '@/ui/notice';
 import { Row } from '@/ui/row';
 import { Segmented } from '@/ui/segmented';
 import { TextField } from '@/ui/text-field';
 import { CategoryGrid } from '../categories/category-grid';
+import { EditorScreen } from '../shell/editor-screen';
+import { RefusalNotice } from '../sync/sync-marker';
 import { TYPE_CHOICES, TYPE_LABELS } from '../transactions/type-labels';
 import { useDeleteTransaction } from '../transactions/use-delete-transaction';
 import { AmountCard } from './amount-card';
@@ -28,20 +27,11 @@ export function TransactionEditor({ original }: { original?: TransactionView }) 
   const categoryKind = CATEGORY_KIND_OF[draft.type];
 
   return (
-    <FormScreen
+    <EditorScreen
       title={`${original ? 'Edit' : 'New'} ${TYPE_LABELS[draft.type].toLowerCase()}`}
-      leave="close"
-      accessory={
-        original && (
-          <IconButton
-            label="Delete"
-            icon="trash"
-            tone="danger"
-            onPress={() => editor.finish(() => deleteTransaction(original))}
-          />
-        )
-      }
-      failure={editor.failure}
+      editor={editor}
+      onSave={save}
+      onDelete={original && (() => editor.finish(() => deleteTransaction(original)))}
       footer={
         showsKeypad ? (
           <Keypad
@@ -50,25 +40,30 @@ export function TransactionEditor({ original }: { original?: TransactionView }) 
             onChange={(amount) => update({ amount })}
             onSave={save}
           />
-        ) : (
-          <Button label="Save" busy={editor.busy} onPress={save} />
-        )
+        ) : undefined
       }
     >
-      {original?.sync.status === 'refused' && (
-        <FailureNotice message={`Not synced. ${original.sync.reason}`} />
-      )}
+      <RefusalNotice sync={original?.sync} />
       <Segmented label="Type" choices={TYPE_CHOICES} value={draft.type} onChange={editor.chooseType} />
-      <AmountCard
-        draft={draft}
-        error={errors.amount}
-        context={editor.context}
-        autoFocus={!original}
-        onFocus={() => setShowsKeypad(true)}
-        onAmount={(amount) => update({ amount })}
-        onCurrency={editor.chooseCurrency}
-        onSubmit={save}
-      />
+      <Group>
+        <AmountCard
+          draft={draft}
+          error={errors.amount}
+          context={editor.context}
+          autoFocus={!original}
+          onFocus={() => setShowsKeypad(true)}
+          onAmount={(amount) => update({ amount })}
+          onCurrency={editor.chooseCurrency}
+          onSubmit={save}
+        />
+        <DateField
+          label="Date"
+          value={draft.date}
+          max={latestDayFor(draft.type, today)}
+          error={errors.date}
+          onChange={(date) => update({ date })}
+        />
+      </Group>
       <MerchantField
         type={draft.type}
         value={draft.merchant}
@@ -83,6 +78,7 @@ export function TransactionEditor({ original }: { original?: TransactionView }) 
         <CategoryGrid
           kind={categoryKind}
           value={draft.categoryId}
+          budgetMonth={categoryKind === 'expense' && isDay(draft.date) ? monthOf(draft.date) : undefined}
           keepId={original?.categoryId}
           error={errors.categoryId}
           onChange={editor.chooseCategory}
@@ -104,13 +100,6 @@ export function TransactionEditor({ original }: { original?: TransactionView }) 
         </Group>
       )}
       <Group>
-        <DateField
-          label="Date"
-          value={draft.date}
-          max={latestDayFor(draft.type, today)}
-          error={errors.date}
-          onChange={(date) => update({ date })}
-        />
         <TextField
           label="Note"
           placeholder="Optional"
@@ -120,7 +109,6 @@ export function TransactionEditor({ original }: { original?: TransactionView }) 
           onChangeText={(note) => update({ note })}
         />
       </Group>
-      {editor.dialog}
-    </FormScreen>
+    </EditorScreen>
   );
 }

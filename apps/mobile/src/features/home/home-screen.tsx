@@ -7,11 +7,13 @@ import { Columns } from '@/ui/columns';
 import { EmptyState } from '@/ui/empty-state';
 import { Group, TILE_INSET } from '@/ui/group';
 import { TabScreen } from '@/ui/tab-screen';
+import { AlertsButton } from '../alerts/alerts-screen';
 import { RepricingNotice } from '../rates/repricing-screen';
 import { SyncNotices } from '../sync/sync-notices';
 import { useIsLoadingHistory } from '../sync/sync-status';
 import { AddButton, addTransaction } from '../transactions/add-button';
 import { TransactionRow } from '../transactions/transaction-row';
+import { useComingUpCards } from './coming-up';
 import { MonthCard } from './month-card';
 
 const RECENT_COUNT = 5;
@@ -27,10 +29,15 @@ export function HomeScreen() {
     ]);
     return { totals, recent };
   });
+  const cards = useComingUpCards();
   const isEmpty = home?.recent.length === 0 && !isLoading;
 
   return (
-    <TabScreen title={formatMonthName(month)} floating={!isEmpty && <AddButton />}>
+    <TabScreen
+      title={formatMonthName(month)}
+      accessory={<AlertsButton />}
+      floating={!isEmpty && <AddButton />}
+    >
       <SyncNotices />
       <RepricingNotice />
       {home && (
@@ -45,6 +52,8 @@ export function HomeScreen() {
               <Button label="Add manually" icon="plus" onPress={addTransaction} />
             </EmptyState>
           )}
+          {cards.budgets}
+          {cards.bills}
           {home.recent.length > 0 && (
             <Group
               title="Recent"

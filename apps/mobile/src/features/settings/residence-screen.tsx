@@ -1,32 +1,31 @@
 import { fail, formatMoney, ok, planRelocation } from '@expat/core';
 import { useLedger } from '@/data/ledger-context';
 import { useEditor } from '@/data/use-editor';
+import { useQuery } from '@/data/use-query';
 import { useRateBook } from '@/data/use-rate-book';
-import { Button } from '@/ui/button';
-import { FormScreen } from '@/ui/form-screen';
 import { Group } from '@/ui/group';
 import { Notice } from '@/ui/notice';
 import { Row } from '@/ui/row';
+import { EditorScreen } from '../shell/editor-screen';
 import { ResidenceFields } from './residence-fields';
 
 export function ResidenceScreen() {
-  const { profile, today } = useLedger();
+  const { profile, categories, today } = useLedger();
   const editor = useEditor(() => ({
     countryCode: profile.countryCode,
     localCurrency: profile.localCurrency,
   }));
   const { draft } = editor;
   const book = useRateBook();
-  const plan = book && planRelocation(draft, { profile, book, today });
+  const budgets = useQuery(['budget-records'], (queries) => queries.budgetRecords());
+  const nameOf = (categoryId?: string) =>
+    categoryId ? `${categories.find(({ id }) => id === categoryId)?.name} budget` : 'Savings goal';
+  const plan = book && budgets && planRelocation(draft, { profile, budgets, book, today });
   const save = () =>
     plan && editor.save(() => (plan.ok ? ok(plan.value.changes) : fail({ localCurrency: plan.error })));
 
   return (
-    <FormScreen
-      title="Country and currency"
-      failure={editor.failure}
-      footer={<Button label="Save" busy={editor.busy} disabled={!plan} onPress={save} />}
-    >
+    <EditorScreen title="Country and currency" editor={editor} onSave={save}>
       <ResidenceFields {...draft} error={editor.errors.localCurrency} onChange={editor.update} />
       {draft.localCurrency !== profile.localCurrency && (
         <Notice
@@ -36,14 +35,17 @@ export function ResidenceScreen() {
       {plan?.ok && plan.value.conversions.length > 0 && (
         <Group
           title="From this month on"
-          footer="Converted at today's rate. Earlier months keep the amounts they had."
+          footer="Converted at today's rate. Earlier months keep the amounts they had, rollover starts afresh, and bills keep their own currencies."
         >
-          {plan.value.conversions.map(({ label, before, after }, index) => (
-            <Row key={index} title={label} value={`${formatMoney(before)} → ${formatMoney(after)}`} />
+          {plan.value.conversions.map(({ categoryId, before, after }, index) => (
+            <Row
+              key={index}
+              title={nameOf(categoryId)}
+              value={`${formatMoney(before)} → ${formatMoney(after)}`}
+            />
           ))}
         </Group>
       )}
-      {editor.dialog}
-    </FormScreen>
+    </EditorScreen>
   );
 }

@@ -3,15 +3,14 @@ import { router } from 'expo-router';
 import { useClient, useClientState } from '@/data/client-context';
 import { useLedger } from '@/data/ledger-context';
 import { Columns } from '@/ui/columns';
-import { Group } from '@/ui/group';
+import { Group, ICON_INSET } from '@/ui/group';
 import { Row } from '@/ui/row';
 import { TabScreen } from '@/ui/tab-screen';
+import { AlertSettings } from '../alerts/alert-settings';
 import { useSignOut } from '../auth/use-sign-out';
 import { RateDetails } from '../rates/rate-line';
 import { SyncNotices } from '../sync/sync-notices';
 import { syncSummary } from '../sync/sync-status';
-
-const ICON_INSET = 50;
 
 export function SettingsScreen() {
   const client = useClient();
@@ -34,6 +33,7 @@ export function SettingsScreen() {
           <Row icon="target" title="Monthly targets" opens onPress={() => router.push('/targets')} />
           <Row icon="tag" title="Categories" opens onPress={() => router.push('/categories')} />
         </Group>
+        <AlertSettings />
         <RateDetails title="Exchange rate" />
         <Group title="Account">
           <Row title="Signed in" value={email ?? 'with Apple'} />

@@ -2,8 +2,7 @@ import { draftOfTargets, goalCurrency, targetChanges } from '@expat/core';
 import { useState } from 'react';
 import { useLedger } from '@/data/ledger-context';
 import { useEditor } from '@/data/use-editor';
-import { Button } from '@/ui/button';
-import { FormScreen } from '@/ui/form-screen';
+import { EditorScreen } from '../shell/editor-screen';
 import { TargetFields } from './target-fields';
 
 export function TargetsScreen() {
@@ -14,18 +13,13 @@ export function TargetsScreen() {
   const editor = useEditor(() => draftOfTargets(profile, today));
   const save = () => editor.save(() => targetChanges(editor.draft, profile, today));
   return (
-    <FormScreen
-      title="Monthly targets"
-      failure={editor.failure}
-      footer={<Button label="Save" busy={editor.busy} onPress={save} />}
-    >
+    <EditorScreen title="Monthly targets" editor={editor} onSave={save}>
       <TargetFields
         draft={editor.draft}
         errors={editor.errors}
         goalCurrency={goalCurrency(profile, today)}
         onChange={editor.update}
       />
-      {editor.dialog}
-    </FormScreen>
+    </EditorScreen>
   );
 }

@@ -8,9 +8,12 @@ import { useQuery } from '@/data/use-query';
 import { useToday } from '@/data/use-today';
 import { WholeScreen } from '@/ui/empty-state';
 import { useColors } from '@/ui/theme';
+import { useAlertListeners } from '../alerts/use-alert-listeners';
 
 const PAGES = [
   '(tabs)',
+  'alerts',
+  'bill/[id]',
   'categories',
   'residence',
   'targets',
@@ -19,7 +22,17 @@ const PAGES = [
   'not-synced',
   'sign-in-again',
 ];
-const EDITORS = ['transaction/new', 'transaction/[id]', 'category/new', 'category/[id]'];
+const EDITORS = [
+  'transaction/new',
+  'transaction/[id]',
+  'category/new',
+  'category/[id]',
+  'budget/new',
+  'budget/[id]',
+  'bill/new',
+  'bill/edit/[id]',
+  'bill/pay/[id]',
+];
 
 /** A browser keeps the layout of what lies under a see-through screen, so going back to it costs little. */
 const EDITOR_OPTIONS = {
@@ -58,6 +71,8 @@ export function AppStack() {
     () => (isLoaded && read.profile ? { profile: read.profile, categories: read.categories, today } : null),
     [isLoaded, read, today],
   );
+
+  useAlertListeners(ledger !== null);
 
   // Waiting keeps the address of a reloaded page, which a guard would otherwise replace.
   if (!read) return <WholeScreen>{null}</WholeScreen>;

@@ -15,10 +15,15 @@ type Opening =
 
 const OWN_CACHE = { provider: () => new Map() };
 
+let claimed: Promise<void> | undefined;
+let opened: OpenDevice | undefined;
+
+/** The database is opened once, though the app starts over after a crash. */
 async function open(onWaiting: () => void): Promise<OpenDevice> {
-  await databaseClaim.claim(onWaiting);
+  await (claimed ??= databaseClaim.claim(onWaiting));
+  if (opened) return opened;
   const device = await openDevice();
-  return { device, client: await openClient(device) };
+  return (opened = { device, client: await openClient(device) });
 }
 
 function OpenClient({ opened, children }: { opened: OpenDevice; children: ReactNode }) {

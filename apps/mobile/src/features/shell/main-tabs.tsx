@@ -5,6 +5,8 @@ import { useIsWide } from '@/ui/theme';
 const TABS: Tab[] = [
   { name: 'index', title: 'Home', icon: 'home' },
   { name: 'transactions', title: 'Transactions', icon: 'list' },
+  { name: 'budgets', title: 'Budgets', icon: 'gauge' },
+  { name: 'bills', title: 'Bills', icon: 'calendar' },
   { name: 'settings', title: 'Settings', icon: 'settings' },
 ];
 

@@ -19,6 +19,12 @@ const DESCRIBE: Record<Refusal['kind'], Describe> = {
     const category = (await queries.categories()).find((each) => each.id === id);
     return category ? { title: category.name, href: `/category/${id}` } : { title: 'A deleted category' };
   },
+  budget: (_queries, id) => Promise.resolve({ title: 'A budget', href: `/budget/${id}` }),
+  skip: () => Promise.resolve({ title: 'A skipped bill' }),
+  async bill(queries, id) {
+    const view = (await queries.bills()).find(({ bill }) => bill.id === id);
+    return view ? { title: view.bill.name, href: `/bill/edit/${id}` } : { title: 'A deleted bill' };
+  },
   async transaction(queries, id) {
     const row = await queries.transaction(id);
     if (!row) return { title: 'A deleted transaction' };

@@ -1,14 +1,14 @@
-import type { CategoryView, SyncMark, TransactionView } from '@expat/client';
+import type { CategoryView, TransactionView } from '@expat/client';
 import { enteredAmount, formatMoney, formatRelativeDay } from '@expat/core';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useCategory, useLedger } from '@/data/ledger-context';
 import { CategoryTile } from '@/ui/category-tile';
 import { DualAmountText } from '@/ui/dual-amount';
-import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { SyncMarker } from '../sync/sync-marker';
 import { TYPE_LABELS } from './type-labels';
 
 const SAVINGS_LOOK = { icon: 'piggy', color: 'teal' };
@@ -16,7 +16,7 @@ const SAVINGS_LOOK = { icon: 'piggy', color: 'teal' };
 const PLAIN_LOOK = { icon: 'shapes', color: 'gray' };
 const SAVINGS_DETAILS = { income: 'Set aside', elsewhere: 'Saved from elsewhere' };
 
-export function transactionTitle(transaction: TransactionView, category: CategoryView | undefined): string {
+function transactionTitle(transaction: TransactionView, category: CategoryView | undefined): string {
   return transaction.merchant ?? category?.name ?? TYPE_LABELS[transaction.type];
 }
 
@@ -29,20 +29,6 @@ function details(transaction: TransactionView, category: CategoryView | undefine
     isThirdCurrency && formatMoney(enteredAmount(transaction)),
     note,
   ];
-}
-
-function SyncMarker({ sync }: { sync: SyncMark }) {
-  if (sync.status === 'synced') return null;
-  const isRefused = sync.status === 'refused';
-  const tone = isRefused ? 'danger' : 'accent';
-  return (
-    <View style={styles.marker}>
-      <Icon name={isRefused ? 'alert' : 'pending'} size={14} tone={tone} />
-      <Text variant="caption" tone={tone}>
-        {isRefused ? 'Not synced' : 'Pending'}
-      </Text>
-    </View>
-  );
 }
 
 interface Props {
@@ -101,5 +87,4 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   details: { flexDirection: 'row', alignItems: 'center', gap: space.sm, overflow: 'hidden' },
-  marker: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

@@ -19,7 +19,7 @@ import { AddButton } from './add-button';
 import { FilterChips } from './filter-chips';
 import { groupByDay } from './list-items';
 import { TransactionList } from './transaction-list';
-import { useListFilter } from './use-list-filter';
+import { useListFilter, useSearchText } from './use-list-filter';
 
 const FIRST_PAGE = 60;
 
@@ -71,7 +71,7 @@ function TotalsStrip({ totals, names }: { totals: Totals; names: (keyof Totals)[
 export function TransactionsScreen() {
   const { today } = useLedger();
   const [filter, setFilter] = useListFilter();
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useSearchText();
   const { month, type, categoryId } = filter;
   const search = typed.trim() || undefined;
   const days = search ? undefined : daysOf(month);

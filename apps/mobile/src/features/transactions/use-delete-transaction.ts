@@ -2,15 +2,14 @@ import type { TransactionView } from '@expat/client';
 import { deleteChange, restoreChange } from '@expat/core';
 import { useCallback } from 'react';
 import { useClient } from '@/data/client-context';
-import { failureMessage } from '@/data/use-action';
+import { useUndoableCommit } from '@/data/use-undoable';
 import type { Confirm } from '@/ui/confirm';
 import { formatDual } from '@/ui/dual-amount';
-import { useToast } from '@/ui/toast';
 
 /** Asks, deletes and offers to undo. The result says whether the user went ahead. */
 export function useDeleteTransaction(confirm: Confirm): (transaction: TransactionView) => Promise<boolean> {
   const client = useClient();
-  const toast = useToast();
+  const commit = useUndoableCommit();
   return useCallback(
     async ({ id, merchant, shown }) => {
       const message = `${formatDual(shown)}${merchant ? ` at ${merchant}` : ''} will be removed from all your devices.`;
@@ -20,14 +19,11 @@ export function useDeleteTransaction(confirm: Confirm): (transaction: Transactio
       // Read again, so that undo brings back any edit that synced in while the question was open.
       const current = await client.queries.transaction(id);
       if (!current) return true;
-      await client.commit([deleteChange('transaction', current)]);
-      const undo = () =>
-        void client
-          .commit([restoreChange('transaction', current)])
-          .catch((error: unknown) => toast({ message: failureMessage(error) }));
-      toast({ message: 'Transaction deleted.', action: { label: 'Undo', onPress: undo } });
+      await commit([deleteChange('transaction', current)], 'Transaction deleted.', [
+        restoreChange('transaction', current),
+      ]);
       return true;
     },
-    [client, confirm, toast],
+    [client, commit, confirm],
   );
 }

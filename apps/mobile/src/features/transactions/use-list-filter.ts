@@ -1,11 +1,26 @@
 import { isMonth, monthOf, TRANSACTION_TYPES, type Month, type TransactionType } from '@expat/core';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useCategory, useLedger } from '@/data/ledger-context';
 
 export interface ListFilter {
   month: Month;
   type: TransactionType | undefined;
   categoryId: string | undefined;
+}
+
+/** Opens the Transactions tab on just these. `opened` tells it to drop a search left over from before. */
+export function showTransactions(filter: Pick<ListFilter, 'month' | 'categoryId'>): void {
+  const href = { pathname: '/transactions', params: { ...filter, opened: Date.now() } };
+  if (router.canDismiss()) router.dismissTo(href);
+  else router.navigate(href);
+}
+
+/** The search text, which a link to the list clears. */
+export function useSearchText(): [string, (text: string) => void] {
+  const { opened } = useLocalSearchParams<{ opened?: string }>();
+  const [search, setSearch] = useState({ opened, text: '' });
+  return [search.opened === opened ? search.text : '', (text) => setSearch({ opened, text })];
 }
 
 /** The month and filters live in the address, so that other screens can link to them and a reload keeps them. */

@@ -1,0 +1,1 @@
+export { NewBudgetScreen as default } from '@/features/budgets/budget-editor';

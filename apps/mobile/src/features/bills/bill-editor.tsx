@@ -1,0 +1,159 @@
+import type { BillView } from '@expat/client';
+import {
+  billChanges,
+  blankBillDraft,
+  deleteChange,
+  draftOfBill,
+  formatShortDay,
+  mayMeanMonthEnd,
+  parseAmount,
+  previewDueDates,
+  REPEATS,
+  restoreChange,
+  worthOn,
+} from '@expat/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useDevice } from '@/data/client-context';
+import { useLedger } from '@/data/ledger-context';
+import { useEditor } from '@/data/use-editor';
+import { useOpenedRecord } from '@/data/use-opened-record';
+import { useRateBook } from '@/data/use-rate-book';
+import { useUndoableCommit } from '@/data/use-undoable';
+import { DateField } from '@/ui/date-field';
+import { formatDual } from '@/ui/dual-amount';
+import { Group } from '@/ui/group';
+import { MoneyField, NumberField } from '@/ui/money-field';
+import { Segmented } from '@/ui/segmented';
+import { SwitchRow } from '@/ui/switch-row';
+import { TextField } from '@/ui/text-field';
+import { CategoryGrid } from '../categories/category-grid';
+import { EditorScreen } from '../shell/editor-screen';
+import { NotFoundScreen } from '../shell/not-found-screen';
+import { RefusalNotice } from '../sync/sync-marker';
+import { REPEAT_LABELS } from './bill-screen';
+
+const REPEAT_CHOICES = REPEATS.map((value) => ({ value, label: REPEAT_LABELS[value] }));
+
+function BillEditor({ original }: { original?: BillView }) {
+  const device = useDevice();
+  const {
+    profile: { localCurrency },
+    today,
+  } = useLedger();
+  const editor = useEditor(() => (original ? draftOfBill(original) : blankBillDraft(localCurrency, today)));
+  const { draft, errors, update } = editor;
+  const commit = useUndoableCommit();
+  const book = useRateBook();
+
+  const amount = parseAmount(draft.amount, draft.currency);
+  const worth = book && amount.ok && worthOn(book, today, amount.value, localCurrency);
+  const dates = previewDueDates(draft, 4, original).map((due) => formatShortDay(due, today));
+  const save = () =>
+    editor.save(() => billChanges(draft, original, { id: device.newId(), nowMs: device.nowMs() }));
+
+  const remove = ({ bill }: BillView) =>
+    editor.finish(
+      async () => {
+        const message = 'Its reminders stop. Payments that you have made stay in your transactions.';
+        if (!(await editor.confirm({ title: `Delete ${bill.name}?`, message, confirmLabel: 'Delete' })))
+          return false;
+        await commit([deleteChange('bill', bill)], 'Bill deleted.', [restoreChange('bill', bill)]);
+        return true;
+      },
+      // The bill's own page lies beneath, and has nothing left to show.
+      () => router.dismissTo('/bills'),
+    );
+
+  return (
+    <EditorScreen
+      title={original ? 'Edit bill' : 'New bill'}
+      editor={editor}
+      onSave={save}
+      onDelete={original && (() => remove(original))}
+    >
+      <RefusalNotice sync={original?.bill.sync} />
+      <Group footer={worth ? `${formatDual(worth)} at today's rate.` : undefined}>
+        <TextField
+          label="Name"
+          placeholder="Such as Rent"
+          autoFocus={!original}
+          value={draft.name}
+          error={errors.name}
+          onChangeText={(name) => update({ name })}
+        />
+        <MoneyField
+          label="Amount"
+          placeholder="0"
+          currency={draft.currency}
+          choice={{
+            preferred: localCurrency,
+            onChange: (currency) => update({ currency, amount: draft.amount }),
+          }}
+          value={draft.amount}
+          error={errors.amount}
+          onChange={(text) => update({ amount: text })}
+        />
+      </Group>
+      <Segmented
+        label="Repeats"
+        choices={REPEAT_CHOICES}
+        value={draft.repeat}
+        onChange={(repeat) => update({ repeat })}
+      />
+      <Group
+        footer={
+          dates.length > 0
+            ? `Due ${dates.join(' · ')}${dates.length > 1 ? ' and so on' : ''}. Reminders come at 9:00.`
+            : undefined
+        }
+      >
+        <DateField
+          label="Next due"
+          value={draft.nextDue}
+          error={errors.nextDue}
+          onChange={(nextDue) => update({ nextDue })}
+        />
+        {mayMeanMonthEnd(draft) && (
+          <SwitchRow
+            title="Last day of each month"
+            value={draft.isMonthEnd}
+            onChange={(isMonthEnd) => update({ isMonthEnd })}
+          />
+        )}
+        <NumberField
+          label="Remind me"
+          unit="days before"
+          value={draft.remindDays}
+          error={errors.remindDays}
+          onChange={(remindDays) => update({ remindDays })}
+        />
+      </Group>
+      <CategoryGrid
+        kind="expense"
+        value={draft.categoryId}
+        keepId={original?.bill.categoryId}
+        error={errors.categoryId}
+        onChange={(categoryId) => update({ categoryId })}
+      />
+    </EditorScreen>
+  );
+}
+
+export function NewBillScreen() {
+  return <BillEditor />;
+}
+
+/** The bill named in the address, as it is when the screen opens. Null if it is gone. */
+export function useOpenedBill(): BillView | null | undefined {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return useOpenedRecord(
+    id,
+    async (queries) => (await queries.bills()).find(({ bill }) => bill.id === id) ?? null,
+  );
+}
+
+export function EditBillScreen() {
+  const original = useOpenedBill();
+  if (original === null) return <NotFoundScreen title="This bill is gone" />;
+  return original ? <BillEditor key={original.bill.id} original={original} /> : null;
+}

@@ -1,0 +1,99 @@
+import { formatCount, formatDay, type Repeat } from '@expat/core';
+import { router, useLocalSearchParams } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { useCategory, useLedger } from '@/data/ledger-context';
+import { useAction } from '@/data/use-action';
+import { useQuery } from '@/data/use-query';
+import { IconButton } from '@/ui/button';
+import { Figure } from '@/ui/dual-amount';
+import { FormScreen } from '@/ui/form-screen';
+import { Group, TILE_INSET } from '@/ui/group';
+import { Row } from '@/ui/row';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+import { NotFoundScreen } from '../shell/not-found-screen';
+import { RefusalNotice } from '../sync/sync-marker';
+import { TransactionRow } from '../transactions/transaction-row';
+import { dueWords, STATUS_TONES } from './bill-row';
+import { useAgenda } from './use-agenda';
+import { useBillActions } from './use-bill-actions';
+
+export const REPEAT_LABELS: Record<Repeat, string> = { none: 'Once', monthly: 'Monthly', yearly: 'Yearly' };
+
+const LISTED = 12;
+
+/** One bill: what is to pay, the ways to settle it, and what has been. */
+export function BillScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { today } = useLedger();
+  const agenda = useAgenda();
+  const payments = useQuery(['bill-payments', id], (queries) => queries.payments({ billId: id }, LISTED));
+  const view = agenda?.bills.find(({ bill }) => bill.id === id);
+  const category = useCategory(view?.bill.categoryId);
+  const { pay, skip, unskip } = useBillActions();
+  const { run, failure } = useAction();
+  if (!agenda) return <FormScreen title="Bill">{null}</FormScreen>;
+  if (!view) return <NotFoundScreen title="This bill is gone" />;
+
+  const { bill } = view;
+  const open = agenda.open.filter((each) => each.bill.id === id).slice(0, LISTED);
+  const skipped = [...view.skipped].sort().reverse().slice(0, LISTED);
+  const reminder =
+    bill.remindDays === 0 ? 'Reminder on the day' : `Reminder ${formatCount(bill.remindDays, 'day')} before`;
+  return (
+    <FormScreen
+      title={bill.name}
+      failure={failure}
+      accessory={<IconButton label="Edit bill" icon="edit" onPress={() => router.push(`/bill/edit/${id}`)} />}
+    >
+      <RefusalNotice sync={bill.sync} />
+      <Group>
+        <View style={styles.summary}>
+          {open[0]?.worth && <Figure label="At today's rate" size="hero" amount={open[0].worth} />}
+          <Text variant="detail" tone="muted">
+            {[`${REPEAT_LABELS[bill.repeat]}, in ${bill.currency}`, category?.name, reminder]
+              .filter(Boolean)
+              .join(' · ')}
+          </Text>
+        </View>
+      </Group>
+      {open.map(({ due, status }) => (
+        <Group key={due}>
+          <Row
+            title={dueWords(due, today)}
+            tone={status === 'upcoming' ? 'text' : STATUS_TONES[status]}
+            icon="calendar"
+          />
+          <Row title="Mark paid" tone="accent" onPress={() => run(() => pay(bill, due))} />
+          <Row
+            title="Paid another amount or day"
+            tone="accent"
+            onPress={() => router.push(`/bill/pay/${id}?due=${due}`)}
+          />
+          <Row title="Skip this one" tone="accent" onPress={() => run(() => skip(bill, due))} />
+        </Group>
+      ))}
+      {!!payments?.length && (
+        <Group title="Payments" inset={TILE_INSET} footer="Deleting a payment makes its date unpaid again.">
+          {payments.map((transaction) => (
+            <TransactionRow key={transaction.id} transaction={transaction} showsDate />
+          ))}
+        </Group>
+      )}
+      {skipped.length > 0 && (
+        <Group title="Skipped">
+          {skipped.map((due) => (
+            <Row
+              key={due}
+              title={`Bring back ${formatDay(due)}`}
+              tone="accent"
+              onPress={() => run(() => unskip(bill, due))}
+            />
+          ))}
+        </Group>
+      )}
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { gap: space.sm, padding: space.md } });

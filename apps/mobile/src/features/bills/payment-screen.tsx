@@ -1,0 +1,73 @@
+import { formatDay, isDay, openDueDates, paymentDraft, type Day, type Stored } from '@expat/core';
+import { useLocalSearchParams } from 'expo-router';
+import { useLedger } from '@/data/ledger-context';
+import { useEditor } from '@/data/use-editor';
+import { DateField } from '@/ui/date-field';
+import { Group } from '@/ui/group';
+import { MoneyField } from '@/ui/money-field';
+import { TextField } from '@/ui/text-field';
+import { EditorScreen } from '../shell/editor-screen';
+import { NotFoundScreen } from '../shell/not-found-screen';
+import { useOpenedBill } from './bill-editor';
+import { useBillActions } from './use-bill-actions';
+
+function PaymentForm({ bill, due }: { bill: Stored<'bill'>; due: Day }) {
+  const { today } = useLedger();
+  const editor = useEditor(() => paymentDraft(bill, today));
+  const { draft, errors, update } = editor;
+  const { payAs } = useBillActions();
+
+  const save = () =>
+    editor.finish(async () => {
+      const found = await payAs(draft, bill, due);
+      if (found) editor.setErrors(found);
+      return !found;
+    });
+
+  return (
+    <EditorScreen title={`Pay ${bill.name}`} editor={editor} onSave={save}>
+      <Group
+        title={`Due ${formatDay(due)}`}
+        footer="This changes only this payment. The bill keeps its usual amount."
+      >
+        <MoneyField
+          label="Amount"
+          currency={draft.currency}
+          choice={{
+            preferred: bill.currency,
+            onChange: (currency) => update({ currency, amount: draft.amount }),
+          }}
+          value={draft.amount}
+          error={errors.amount}
+          onChange={(amount) => update({ amount })}
+        />
+        <DateField
+          label="Date"
+          value={draft.date}
+          max={today}
+          error={errors.date}
+          onChange={(date) => update({ date })}
+        />
+        <TextField
+          label="Note"
+          placeholder="Optional"
+          value={draft.note}
+          error={errors.note}
+          onChangeText={(note) => update({ note })}
+        />
+      </Group>
+    </EditorScreen>
+  );
+}
+
+export function PaymentScreen() {
+  const { due } = useLocalSearchParams<{ due?: string }>();
+  const view = useOpenedBill();
+  if (view === undefined) return null;
+  const isOpen = view && isDay(due) && due < '2100' && openDueDates(view, due).includes(due);
+  return isOpen ? (
+    <PaymentForm bill={view.bill} due={due} />
+  ) : (
+    <NotFoundScreen title="There's nothing to pay here" />
+  );
+}
