@@ -1,4 +1,5 @@
-import { expect, LAST_RATE_DAY, test } from './support/fixtures';
+import { day, expect, LAST_RATE_DAY, test } from './support/fixtures';
+import { allowNotifications, setClock } from './support/notifications';
 
 test('check 01: a new account in Japan starts with zero totals in yen and dollars', async ({ app }) => {
   await app.start('Japan');
@@ -37,6 +38,76 @@ test('check 03: 2,000 dollars of income is stored in euros and shown under incom
     amountLocalMinor: 180000,
     amountUsdMinor: 200000,
   });
+});
+
+async function diningAt70Of100(app) {
+  const notifications = await allowNotifications(app);
+  await setClock(app, day(0), '12:00');
+  await app.start('Portugal');
+  await app.addBudget('Dining', '100');
+  const spend = async (amount) => {
+    await app.openTab('Home');
+    await app.add({ amount, category: 'Dining' });
+    await app.sync();
+    await app.openTab('Budgets');
+  };
+  await spend('70');
+  return { notifications, spend, bar: app.screen.getByRole('progressbar').locator('div').first() };
+}
+
+test('check 06: passing 80% of a budget sends one warning and turns the bar amber', async ({ app }) => {
+  const { notifications, spend, bar } = await diningAt70Of100(app);
+  expect(await notifications.sent()).toEqual([]);
+  await spend('15');
+  const warning = 'Dining budget at 85% | €15.00 left this month';
+  await expect.poll(notifications.sent).toEqual([warning]);
+  await expect(bar).toHaveCSS('background-color', 'rgb(229, 142, 0)');
+  await expect(app.figure('budget')).toContainText('Near the limit');
+
+  await spend('1');
+  await expect(app.figure('budget-left')).toContainText('€14.00');
+  expect(await notifications.sent()).toEqual([warning]);
+});
+
+test('check 07: going over a budget sends an alert, and what is left is negative', async ({ app }) => {
+  const { notifications, spend } = await diningAt70Of100(app);
+  await spend('15');
+  await spend('20');
+  await expect(app.figure('budget-left')).toContainText('−€5.00');
+  await expect
+    .poll(notifications.sent)
+    .toEqual([expect.stringContaining('85%'), 'Dining budget is over | €5.00 over this month']);
+});
+
+test('check 08: a bill due in 3 days reminds at 09:00, and paying it moves it on a month', async ({
+  app,
+}) => {
+  // The latest 10th of a month, which the server's clock has passed too.
+  const month = (Number(day(0).slice(8)) >= 10 ? day(0) : day(-15)).slice(0, 7);
+  const notifications = await allowNotifications(app);
+  await setClock(app, `${month}-10`, '08:00');
+  await app.start();
+  await app.addBill({ name: 'Rent', amount: '150000', due: `${month}-13` });
+  await expect(app.figure('bill')).toContainText('13 · in 3 days');
+
+  await app.page.clock.setSystemTime(`${month}-10T08:58:00+09:00`);
+  await app.page.clock.runFor(60_000);
+  expect(await notifications.sent()).toEqual([]);
+  await app.page.clock.runFor(80_000);
+  await expect
+    .poll(notifications.sent)
+    .toEqual([expect.stringMatching(/^Rent is due in 3 days \| ¥150,000, due \w+ 13$/)]);
+
+  await app.button(/^Mark Rent paid/).click();
+  const nextMonth = new Date(Date.parse(`${month}-13`) + 30 * 86_400_000).toLocaleDateString('en-US', {
+    month: 'short',
+    timeZone: 'UTC',
+  });
+  await expect(app.figure('bill')).toContainText(`${nextMonth} 13`);
+  await app.sync();
+  await app.openTab('Transactions');
+  await expect(app.rows).toHaveText([/Rent.*¥150,000\$1,000\.00/]);
+  expect(await notifications.sent()).toHaveLength(1);
 });
 
 test('check 09: an expense added offline is pending until the connection returns', async ({

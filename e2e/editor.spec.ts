@@ -30,9 +30,9 @@ test('bad input gets a message beside each field, and nothing typed is lost', as
   await app.button('Save').click();
   await expect(app.screen.getByRole('alert')).toHaveText([
     'The Japanese yen has no decimals.',
+    'Only savings can be dated after today.',
     'Merchant can be at most 60 characters.',
     'Choose a category.',
-    'Only savings can be dated after today.',
   ]);
 
   await app.fillEditor({ amount: '１，２８０', merchant: '<b>x</b>', category: 'Health', date: day(0) });

@@ -36,16 +36,15 @@ export class Model {
     }
   }
 
-  /** The live records of a kind, by id. A deleted category counts as Other whenever it was deleted. */
+  /** The live records of a kind, by id. Whenever a category was deleted, its budget is gone and the rest is in Other. */
   records(kind: string): Record<string, Values> {
     const live = [...this.entries.values()].filter((entry) => entry.kind === kind && !entry.isDeleted);
     return Object.fromEntries(
-      live.map(({ id, values }) => {
-        const isOrphan = this.entries.get(`category ${String(values.categoryId)}`)?.isDeleted;
-        return [
-          id,
-          isOrphan ? { ...values, categoryId: values.type === 'income' ? OTHER_INCOME : OTHER } : values,
-        ];
+      live.flatMap(({ id, values }) => {
+        if (!this.entries.get(`category ${String(values.categoryId)}`)?.isDeleted) return [[id, values]];
+        return kind === 'budget'
+          ? []
+          : [[id, { ...values, categoryId: values.type === 'income' ? OTHER_INCOME : OTHER }]];
       }),
     );
   }

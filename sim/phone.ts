@@ -5,6 +5,7 @@ import { Promises } from './promises';
 /** A real client on a real file, which can be killed between any two statements. */
 export class Phone {
   readonly promises = new Promises();
+  readonly shownKeys: string[] = [];
   clockErrorMs = 0;
   /** Dies just before this many more statements have run. */
   statementsToLive = Infinity;

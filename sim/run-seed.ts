@@ -44,6 +44,7 @@ async function play(run: Run): Promise<void> {
   );
   for (const phone of run.phones) {
     phone.promises.checkAllKept();
+    assert.deepEqual(phone.shownKeys, [...new Set(phone.shownKeys)], `${phone.name} showed an alert twice`);
     await checkDevice(phone.name, phone.client, model, operator.rates);
   }
   await checkServerTotals(world.server, userId, model, operator.rates);

@@ -1,9 +1,12 @@
-import { addDays, rowKeyText, type Change } from '@expat/core';
+import type { Notifier } from '@expat/client';
+import { NO_NOTIFIER } from '@expat/client/node';
+import { addDays, rowKeyText, type AlertMessage, type Change } from '@expat/core';
 import bundle from '@expat/core/rates.json';
 import type { OpenServer } from '@expat/server';
 import { seededRandom } from '@expat/server/demo/seeded-random';
 import { join } from 'node:path';
-import { randomAction, saveTransaction, type Actor } from './actions';
+import { randomAction } from './actions';
+import { saveTransaction, type Actor } from './ledger-actions';
 import { Model } from './model';
 import { Network } from './network';
 import { Operator } from './operator';
@@ -48,6 +51,7 @@ export class Run {
       fetch: (address, init) => this.network.fetch(self, address as string, init),
       nowMs: () => this.world.clock.nowMs + self.clockErrorMs,
       timeZone: () => 'Asia/Tokyo',
+      notifier: this.notifierFor(self),
       newId: () => this.random.uuid(),
       loadRateBundle: () => Promise.resolve({ snapshots: bundle.snapshots.slice(-3) }),
     }));
@@ -67,6 +71,11 @@ export class Run {
     return phone;
   }
 
+  private notifierFor(phone: Phone): Notifier {
+    const show = ({ data: { key } }: AlertMessage) => Promise.resolve(void phone.shownKeys.push(key));
+    return { ...NO_NOTIFIER, show };
+  }
+
   private actorOn(phone: Phone): Actor {
     return { client: phone.client, random: this.random, undoable: this.undoable.get(phone) ?? [] };
   }
@@ -78,12 +87,19 @@ export class Run {
     const wasThere = await isThere();
     await phone.client.commit(changes);
     // An undo does nothing if another device's undo, or its second delete, got here first.
-    if (first.op === 'create' && first.generation > 1 && (wasThere || !(await isThere()))) return;
+    if (
+      first.op === 'create' &&
+      first.kind === 'transaction' &&
+      first.generation > 1 &&
+      (wasThere || !(await isThere()))
+    )
+      return;
     phone.promises.made(changes);
     for (const change of changes) {
       this.story.push(`  ${change.op} ${rowKeyText(change)}`);
       if (change.op === 'delete') this.mustSurvive.delete(change.id);
-      else if (change.op === 'create' && change.kind === 'transaction' && change.generation === 1)
+      // A payment is left out: another device may have made the same one, and deleted it.
+      else if (change.op === 'create' && change.fields.source === 'manual' && change.generation === 1)
         this.mustSurvive.add(change.id);
     }
   }
@@ -122,6 +138,7 @@ export class Run {
       [3, 'is about to be killed', () => (phone.statementsToLive = random.between(0, 40))],
       [2, 'has its clock set', () => (phone.clockErrorMs = random.pick(CLOCK_ERRORS_HOURS) * HOUR_MS)],
       [1, 'reviews refusals', () => phone.attempt(() => this.resolveRefusals(phone))],
+      [2, 'waits while the alerts job runs', () => world.server.runJob('alerts')],
       [3, 'waits while an old request arrives', () => network.deliverDelayed()],
       [1, 'waits until access tokens expire', () => (world.clock.nowMs += HOUR_MS)],
       [1, 'waits while rates are published', () => this.operator.publish(random.pick([0, 1, 9, 30]))],

@@ -17,13 +17,30 @@ export async function checkDevice(
   const profile = await queries.profile();
   assert(profile, `${name} has no profile`);
   const transactions = await queries.transactions({}, 100_000);
+  const bills = await queries.bills();
   const held = {
+    budget: byId('budget', await queries.budgetRecords()),
+    bill: byId(
+      'bill',
+      bills.map(({ bill }) => bill),
+    ),
     profile: byId('profile', [profile]),
     category: byId('category', await queries.categories()),
     transaction: byId('transaction', transactions),
   };
   for (const [kind, records] of Object.entries(held))
     assert.deepEqual(records, model.records(kind), `${name} differs in its ${kind} rows`);
+
+  const settlements = [
+    ...Object.values(model.records('transaction')),
+    ...Object.values(model.records('skip')),
+  ];
+  for (const { bill, settled } of bills) {
+    const expected = settlements
+      .filter(({ billId }) => billId === bill.id)
+      .map((row) => row.billDue ?? row.due);
+    assert.deepEqual([...settled].sort(), expected.sort(), `${name} differs in what is paid or skipped`);
+  }
 
   const { pendingCount, refusedCount, failure } = state();
   assert.deepEqual(

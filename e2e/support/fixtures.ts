@@ -25,7 +25,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
 
   server: [
     async ({ browserName: _ }, use) => {
-      const server = await startTestServer({ [day(-60)]: RATES, [LAST_RATE_DAY]: RATES });
+      const server = await startTestServer({ [day(-90)]: RATES, [LAST_RATE_DAY]: RATES });
       await use(server);
       await server.remove();
     },

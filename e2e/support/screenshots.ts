@@ -7,7 +7,12 @@ import { startDemo } from './demo';
 const demo = await startDemo();
 const browser = await chromium.launch(CHROMIUM);
 try {
-  const page = await browser.newPage({ ...PHONE, deviceScaleFactor: 1.5, timezoneId: 'Asia/Tokyo' });
+  const page = await browser.newPage({
+    ...PHONE,
+    deviceScaleFactor: 1.5,
+    timezoneId: 'Asia/Tokyo',
+    permissions: ['notifications'],
+  });
   const app = new App(page, demo.url);
   const shoot = async (name) => {
     await page.waitForTimeout(600);
@@ -21,6 +26,9 @@ try {
   await shoot('editor');
   await app.button('Cancel').click();
   await app.answer('Discard');
+
+  await app.openTab('Budgets');
+  await shoot('budgets');
 
   await page.emulateMedia({ colorScheme: 'dark' });
   await app.openTab('Transactions');
