@@ -5,7 +5,7 @@ import globals from 'globals';
 import ts from 'typescript-eslint';
 
 const TESTS = ['**/*.test.*', '**/test/**', '**/native-checks/**', 'e2e/**', 'playwright.config.ts'];
-const REACT = ['react', 'react-native*', 'expo*'];
+const REACT = ['/react', '/react-native*', '/expo*'];
 const APPS = ['@expat/server', '@expat/mobile', '**/apps/**'];
 
 /** Imports point down only: apps, then client, then core. */
