@@ -89,13 +89,15 @@ export function keepAccount(device: Device, store: Store, state: StateHolder): A
     },
 
     async deleteAccount() {
+      const { account, session } = requireLink();
       try {
-        await requireLink().session.request({ method: 'DELETE', path: '/api/account', reply: NO_CONTENT });
+        await session.request({ method: 'DELETE', path: '/api/account', reply: NO_CONTENT });
       } catch (error) {
         // An earlier try got through, and only its reply was lost.
         if (!(error instanceof ClientError) || error.code !== 'account_deleted') throw error;
       }
-      await wipeDevice();
+      // By the time a slow reply comes, the device may hold someone else's data.
+      if (link?.account.userId === account.userId) await wipeDevice();
     },
   };
 }

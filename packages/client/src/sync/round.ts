@@ -27,6 +27,12 @@ async function reportAlertsFirst({ alerts }: Link): Promise<void> {
   }
 }
 
+/** A server that answers but can't give rates may still take the user's changes, so the round goes on. */
+function ratesFailure(error: unknown): string {
+  if (!(error instanceof ClientError) || error.code === 'unreachable') throw error;
+  return error.message;
+}
+
 interface Parts {
   account: AccountKeeper;
   state: StateHolder;
@@ -49,14 +55,14 @@ export function syncRound({ account, state, today, ratesLoaded }: Parts): () => 
   async function exchange(link: Link): Promise<Partial<Connection>> {
     await ratesLoaded();
     await followTimeZone(link, today());
-    await fetchRatesIfDue(link);
+    const failure = await fetchRatesIfDue(link).then(() => null, ratesFailure);
     if (!link.isCut()) state.setConnection({ online: true });
-    if (state.current().blocked === 'signed-out') return {};
+    if (state.current().blocked === 'signed-out') return { failure };
     if (link.store.meta().pendingCount > 0) await reportAlertsFirst(link);
     await pushAll(link);
     const blocked = await pullAll(link);
     if (!blocked) await link.alerts.collect();
-    return { blocked };
+    return { blocked, failure };
   }
 
   async function outcomeOf(link: Link, error: unknown): Promise<Partial<Connection>> {
