@@ -37,3 +37,8 @@ export function formatDueness(due: Day, today: Day): string {
   if (days < 0) return `${formatCount(-days, 'day')} overdue`;
   return `due ${NEARBY_DAYS[days]?.toLowerCase() ?? `in ${formatCount(days, 'day')}`}`;
 }
+
+/** `Mar`. */
+export function formatShortMonth(month: Month): string {
+  return onCalendar(month).format('MMM');
+}

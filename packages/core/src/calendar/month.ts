@@ -35,3 +35,10 @@ export function daysOf(month: Month): DayRange {
 export function dayIn(month: Month, dayOfMonth: number): Day {
   return `${month}-${String(Math.min(dayOfMonth, onCalendar(month).daysInMonth())).padStart(2, '0')}` as Day;
 }
+
+/** Both ends are included. */
+export function monthsFrom(first: Month, last: Month): Month[] {
+  const months = [];
+  for (let month = first; month <= last; month = addMonths(month, 1)) months.push(month);
+  return months;
+}

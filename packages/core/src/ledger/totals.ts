@@ -49,3 +49,11 @@ export function totalsOf(lines: readonly LedgerSum[], localCurrency: Currency): 
     saved: total('saved'),
   };
 }
+
+export const TOTAL_LABELS: Record<keyof Totals, string> = {
+  income: 'Income',
+  spent: 'Spent',
+  saved: 'Saved',
+  setAside: 'Set aside from income',
+  savedElsewhere: 'Saved from elsewhere',
+};

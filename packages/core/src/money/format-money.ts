@@ -31,3 +31,18 @@ export function formatRate(rateE8: number, currency: Currency): string {
 export function formatCount(count: number, noun: string): string {
   return `${groupThousands(String(count))} ${noun}${count === 1 ? '' : 's'}`;
 }
+
+/** About three digits, for a chart's labels: `¥185K`, `$1.2K`, `₩2.4M`. */
+export function formatCompact({ minor, currency }: Money): string {
+  const { symbol, decimals } = CURRENCIES[currency];
+  const units = Math.abs(minor) / 10 ** decimals;
+  const [size, suffix] = (
+    [
+      [1e9, 'B'],
+      [1e6, 'M'],
+      [1e3, 'K'],
+    ] as const
+  ).find(([from]) => units >= from * 0.9995) ?? [1, ''];
+  const digits = (units / size).toFixed(suffix && units / size < 9.95 ? 1 : 0);
+  return `${minor < 0 ? '−' : ''}${symbol.trim()}${digits}${suffix}`;
+}
