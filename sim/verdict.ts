@@ -1,5 +1,5 @@
 import type { Client } from '@expat/client';
-import { fieldsOf, type Kind, type Stored } from '@expat/core';
+import { fieldsOf, type DayRange, type Kind, type Stored } from '@expat/core';
 import type { OpenServer } from '@expat/server';
 import assert from 'node:assert/strict';
 import { totals, worth, type Model, type RateTable } from './model';
@@ -56,6 +56,17 @@ export async function checkDevice(
     );
 
   const { income, spent, saved } = (await queries.summary({})).totals;
+  const { spending } = await queries.byCategory({ from: '2020-01-01', to: '2030-12-31' } as DayRange);
+  const rows = Object.values(model.records('transaction'));
+  for (const categoryId of Object.keys(held.category)) {
+    const expected = totals(
+      rows.filter((row) => row.categoryId === categoryId),
+      profile.localCurrency,
+      rates,
+    );
+    const line = spending.find((each) => each.categoryId === categoryId);
+    assert.equal(line?.amount.local.minor ?? 0, expected.spent, `${name} has a wrong category total`);
+  }
   for (const [side, currency] of [
     ['local', profile.localCurrency],
     ['usd', 'USD'],

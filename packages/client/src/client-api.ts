@@ -1,5 +1,6 @@
 import type {
   AlertMessage,
+  Baseline,
   BillLedger,
   BudgetStatus,
   Change,
@@ -10,13 +11,16 @@ import type {
   DualAmount,
   Money,
   Month,
+  Period,
   RateBook,
+  Report,
   RowKey,
   Snapshot,
   Stored,
   Totals,
   TransactionType,
 } from '@expat/core';
+import type { Comparison, Insights } from './queries/insights';
 
 /** Whose data this device holds. */
 export interface Account {
@@ -145,6 +149,12 @@ export interface Queries {
   /** Newest first: the payments of one bill, or of any bill on some days. */
   payments(scope: { billId: string } | DayRange, limit: number): Promise<TransactionView[]>;
   recentAlerts(): Promise<ShownAlert[]>;
+
+  byCategory(days: DayRange): Promise<Pick<Report, 'spending' | 'income'>>;
+  report(period: Period): Promise<Report>;
+  /** Null until there is a month of data. */
+  insights(month: Month): Promise<Insights | null>;
+  comparison(month: Month, baseline: Baseline): Promise<Comparison>;
 }
 
 export type SignInMethod =

@@ -2,3 +2,4 @@ export type * from './client-api';
 export * from './client-error';
 export type * from './ports';
 export * from './open-client';
+export type { Comparison, InsightMonth, Insights } from './queries/insights';

@@ -26,21 +26,27 @@ import { conditionOf } from './filter';
 import { readAll, readCategories } from './records';
 import { readDateSpan, readTransactions } from './transactions';
 
-/** Months from before a move are judged in the currency they were set in, so their rows are converted one by one. */
-async function spendingLines(
-  reader: Reader,
-  question: SpendingQuestion,
-): Promise<(MonthlyLine & { usdMinor: number })[]> {
-  const condition = conditionOf(question);
-  if (question.currency === (await shownCurrency(reader))) {
-    const sums = await reader.all<[Month, TransactionType, number, number]>(
-      `select substr(date, 1, 7), type, sum(localMinor), sum(usdMinor) from ledger_lines where ${condition.where} group by 1, 2`,
-      condition.params,
-    );
-    return sums.map(([month, type, localMinor, usdMinor]) => ({ month, type, localMinor, usdMinor }));
-  }
+type SpendingLine = MonthlyLine & { usdMinor: number };
+
+/** Every category's spending by month, in the shown currency. */
+async function monthlySpending(reader: Reader, first: Month, last: Month) {
+  const sums = await reader.all<[string, Month, TransactionType, number, number]>(
+    "select categoryId, month, type, localMinor, usdMinor from monthly_lines where month between ? and ? and type in ('expense', 'refund')",
+    [first, last],
+  );
+  return sums.map(([categoryId, month, type, localMinor, usdMinor]) => ({
+    categoryId,
+    month,
+    type,
+    localMinor,
+    usdMinor,
+  }));
+}
+
+/** For months from before a move, which are judged in the currency they were set in. */
+async function convertedSpending(reader: Reader, question: SpendingQuestion): Promise<SpendingLine[]> {
   const book = await loadRateBook(reader);
-  return (await readTransactions(reader, condition, -1)).map((row) => ({
+  return (await readTransactions(reader, conditionOf(question), -1)).map((row) => ({
     month: monthOf(row.date),
     type: row.type,
     localMinor: amountIn(book, row, question.currency)?.minor ?? 0,
@@ -54,8 +60,11 @@ export async function readBudgets(reader: Reader, month: Month, today: Day): Pro
   const rateDay = month < monthOf(today) ? daysOf(month).to : today;
   const ratesE8 = new Map<string, number | undefined>();
   const views: BudgetView[] = [];
+  if (budgets.length === 0) return views;
+  const earliest = [month, ...budgets.flatMap(({ rolloverFrom }) => rolloverFrom ?? [])].sort()[0] ?? month;
+  const [sums, shown] = [await monthlySpending(reader, earliest, month), await shownCurrency(reader)];
 
-  for (const category of budgets.length > 0 ? await readCategories(reader) : []) {
+  for (const category of await readCategories(reader)) {
     const budget = budgets.find(({ categoryId }) => categoryId === category.id);
     const question = budget && spendingQuestion(budget, month);
     if (!budget || !question) continue;
@@ -68,7 +77,10 @@ export async function readBudgets(reader: Reader, month: Month, today: Day): Pro
     const withUsd = (local: Money) =>
       rateE8 === undefined ? undefined : { local, usd: convert(local, rateE8, 'USD', USD_RATE_E8) };
 
-    const lines = await spendingLines(reader, question);
+    const lines =
+      currency === shown
+        ? sums.filter(({ categoryId }) => categoryId === category.id)
+        : await convertedSpending(reader, question);
     const status = budgetStatus(budget, question, spendingByMonth(lines));
     const spentUsdMinor =
       spendingByMonth(lines.map((line) => ({ ...line, localMinor: line.usdMinor }))).get(month) ?? 0;
@@ -94,11 +106,7 @@ export async function readSuggestedLimit(
   const [first, last] = [months[0], months.at(-1)];
   if (!first || !last || (reader.meta.completeAfter ?? '') >= daysOf(first).from) return null;
   const currency = await shownCurrency(reader);
-  const lines = await spendingLines(reader, {
-    categoryId,
-    currency,
-    days: { from: daysOf(first).from, to: daysOf(last).to },
-  });
+  const lines = (await monthlySpending(reader, first, last)).filter((line) => line.categoryId === categoryId);
   const minor = suggestedLimitMinor(months, spendingByMonth(lines));
   return minor === undefined ? null : { limit: money(minor, currency), monthCount: months.length };
 }

@@ -10,13 +10,13 @@ export interface Condition {
 /** For `transactions` and `ledger_lines` alike. `instr` has no wildcards, so `%` is only a character. */
 export function conditionOf({ days, type, categoryId, search }: TransactionFilter): Condition {
   const key = search && searchKey(search);
-  const terms: [string, ...SqlValue[]][] = [['true']];
+  const terms: [string, ...SqlValue[]][] = [];
   if (days) terms.push(['date between ? and ?', days.from, days.to]);
   if (type) terms.push(['type = ?', type]);
   if (categoryId) terms.push(['categoryId = ?', categoryId]);
   if (key) terms.push(['(instr(merchantKey, ?) or instr(noteKey, ?))', key, key]);
   return {
-    where: terms.map(([text]) => text).join(' and '),
+    where: terms.map(([text]) => text).join(' and ') || 'true',
     params: terms.flatMap(([, ...params]) => params),
   };
 }

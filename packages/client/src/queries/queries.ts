@@ -7,7 +7,9 @@ import type { Store } from '../store/store';
 import { readBills } from './bills';
 import { readBudgets, readSuggestedLimit } from './budgets';
 import { conditionOf, paymentsIn } from './filter';
+import { readComparison, readInsights } from './insights';
 import { readAll, readCategories, readProfile, readRefusals } from './records';
+import { readByCategory, readReport } from './reports';
 import { readRepricingOffer } from './repricing';
 import { readDailyTotals, readSummary } from './totals';
 import { readDateSpan, readMerchants, readTransactions } from './transactions';
@@ -40,6 +42,10 @@ export function queriesOver({ read }: Store, ratesLoaded: () => Promise<void>, t
     suggestedLimit: (categoryId) => read((reader) => readSuggestedLimit(reader, categoryId, today())),
     bills: () => read(readBills),
     payments: (scope, limit) => read((reader) => readTransactions(reader, paymentsIn(scope), limit)),
+    byCategory: (days) => read((reader) => readByCategory(reader, days)),
+    report: (period) => read((reader) => readReport(reader, period, today())),
+    insights: (month) => readRates((reader) => readInsights(reader, month, today())),
+    comparison: (month, baseline) => read((reader) => readComparison(reader, month, baseline, today())),
     recentAlerts: () => read(readRecentAlerts),
   };
 }

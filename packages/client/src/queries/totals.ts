@@ -1,18 +1,39 @@
 import {
+  amountIn,
+  monthOf,
+  monthsFrom,
+  daysOf,
   totalsOf,
+  type Currency,
+  type CurrencySum,
   type Day,
+  type DayRange,
   type LedgerSum,
+  type Month,
+  type MonthTotals,
   type SavingsSource,
   type Totals,
   type TransactionType,
 } from '@expat/core';
 import type { Summary, TransactionFilter } from '../client-api';
+import type { SqlValue } from '../ports';
 import { shownCurrency } from '../store/derived';
+import { loadRateBook } from '../store/snapshots';
 import type { Reader } from '../store/store';
 import { conditionOf } from './filter';
+import { readTransactions } from './transactions';
+
+const GROUPS = {
+  nothing: "''",
+  date: 'date',
+  month: 'substr(date, 1, 7)',
+  category: 'categoryId',
+  merchant: 'merchantKey',
+  currency: 'currency',
+};
 
 type SumRow = [
-  group: string,
+  group: string | null,
   TransactionType,
   SavingsSource | null,
   localMinor: number,
@@ -20,34 +41,71 @@ type SumRow = [
   count: number,
 ];
 
-/** The one query behind every total. SQL only filters and sums; what the sums mean is up to `totalsOf`. */
-async function summariesBy(
-  reader: Reader,
-  group: string,
+/** The lines to add up. For categories over several months, all but the first and last are already summed. */
+function linesFor(
+  group: keyof typeof GROUPS,
   filter: TransactionFilter,
-): Promise<Map<string, Summary>> {
-  const { where, params } = conditionOf(filter);
-  const currency = await shownCurrency(reader);
+): { from: string; params: SqlValue[] } {
+  const { days, ...narrowing } = filter;
+  if (
+    group !== 'category' ||
+    !days ||
+    Object.keys(narrowing).length > 0 ||
+    monthOf(days.from) === monthOf(days.to)
+  ) {
+    const { where, params } = conditionOf(filter);
+    return { from: `ledger_lines where ${where}`, params };
+  }
+  const [first, last] = [monthOf(days.from), monthOf(days.to)];
+  const edge =
+    'select categoryId, type, savingsSource, localMinor, usdMinor, lineCount from ledger_lines where date between ? and ?';
+  const whole =
+    "select categoryId, type, nullif(savingsSource, ''), localMinor, usdMinor, lineCount from monthly_lines where month > ? and month < ?";
+  return {
+    from: `(${edge} union all ${edge} union all ${whole})`,
+    params: [days.from, daysOf(first).to, daysOf(last).from, days.to, first, last],
+  };
+}
+
+/** The one query behind every total. SQL only filters and sums; what the sums mean is up to `totalsOf`. */
+async function sumsBy(reader: Reader, group: keyof typeof GROUPS, filter: TransactionFilter) {
+  const { from, params } = linesFor(group, filter);
+  const amount = group === 'currency' ? 'enteredMinor' : 'localMinor';
   const rows = await reader.all<SumRow>(
-    `select ${group}, type, savingsSource, sum(localMinor), sum(usdMinor), count(*) from ledger_lines where ${where} group by 1, 2, 3`,
+    `select ${GROUPS[group]} as key, type, savingsSource, sum(${amount}), sum(usdMinor), sum(lineCount) from ${from} group by 1, 2, 3`,
     params,
   );
-  const groups = new Map<string, { count: number; sums: LedgerSum[] }>();
-  for (const [key, type, savingsSource, localMinor, usdMinor, count] of rows) {
-    const { count: countSoFar = 0, sums = [] } = groups.get(key) ?? {};
-    groups.set(key, {
-      count: countSoFar + count,
-      sums: [...sums, { type, savingsSource, localMinor, usdMinor }],
-    });
-  }
+  return rows.map(([key, type, savingsSource, localMinor, usdMinor, count]) => ({
+    key: key ?? '',
+    type,
+    savingsSource,
+    localMinor,
+    usdMinor,
+    count,
+  }));
+}
+
+/** Rows with no category or merchant are under the empty key. */
+export async function summariesBy(
+  reader: Reader,
+  group: Exclude<keyof typeof GROUPS, 'currency'>,
+  filter: TransactionFilter,
+): Promise<Map<string, Summary>> {
+  const currency = await shownCurrency(reader);
+  const groups = new Map<string, (LedgerSum & { count: number })[]>();
+  for (const sum of await sumsBy(reader, group, filter))
+    groups.set(sum.key, [...(groups.get(sum.key) ?? []), sum]);
   return new Map(
-    [...groups].map(([key, { count, sums }]) => [key, { count, totals: totalsOf(sums, currency) }]),
+    [...groups].map(([key, sums]) => [
+      key,
+      { count: sums.reduce((total, { count }) => total + count, 0), totals: totalsOf(sums, currency) },
+    ]),
   );
 }
 
 export async function readSummary(reader: Reader, filter: TransactionFilter): Promise<Summary> {
   return (
-    (await summariesBy(reader, "''", filter)).get('') ?? {
+    (await summariesBy(reader, 'nothing', filter)).get('') ?? {
       count: 0,
       totals: totalsOf([], await shownCurrency(reader)),
     }
@@ -62,4 +120,34 @@ export async function readDailyTotals(
     date: date as Day,
     totals,
   }));
+}
+
+/** Empty months too. */
+export async function readMonthlyTotals(reader: Reader, first: Month, last: Month): Promise<MonthTotals[]> {
+  const summaries = await summariesBy(reader, 'month', {
+    days: { from: daysOf(first).from, to: daysOf(last).to },
+  });
+  const nothing = totalsOf([], await shownCurrency(reader));
+  return monthsFrom(first, last).map((month) => ({ month, totals: summaries.get(month)?.totals ?? nothing }));
+}
+
+export async function readCurrencySums(reader: Reader, days: DayRange): Promise<CurrencySum[]> {
+  return (await sumsBy(reader, 'currency', { days })).map(({ key, ...sum }) => ({
+    ...sum,
+    currency: key as Currency,
+  }));
+}
+
+/** Totals in a currency other than the shown one, for judging months from before a move. */
+export async function readTotalsIn(reader: Reader, days: DayRange, currency: Currency): Promise<Totals> {
+  const book = await loadRateBook(reader);
+  const rows = await readTransactions(reader, conditionOf({ days }), -1);
+  return totalsOf(
+    rows.map((row) => ({
+      ...row,
+      localMinor: amountIn(book, row, currency)?.minor ?? 0,
+      usdMinor: row.amountUsdMinor,
+    })),
+    currency,
+  );
 }

@@ -1,6 +1,14 @@
 import { ClientError } from '../client-error';
 import type { SqlDriver } from '../ports';
 
+const addToMonth = (row: 'old' | 'new', sign: 1 | -1) => `
+  insert into monthly_lines values (
+    substr(${row}.date, 1, 7), ${row}.type, coalesce(${row}.savingsSource, ''), coalesce(${row}.categoryId, ''),
+    ${sign} * ${row}.shownMinor, ${sign} * ${row}.amountUsdMinor, ${sign})
+  on conflict do update set
+    localMinor = localMinor + excluded.localMinor, usdMinor = usdMinor + excluded.usdMinor,
+    lineCount = lineCount + excluded.lineCount;`;
+
 /** A database at version N has had the first N. Columns are named as the fields in `core` are. */
 const MIGRATIONS = [
   `
@@ -47,8 +55,17 @@ const MIGRATIONS = [
   create index transactions_by_bill on transactions (billId, billDue) where billId is not null;
 
   create view ledger_lines as
-    select date, type, savingsSource, categoryId, merchantKey, noteKey, shownMinor as localMinor, amountUsdMinor as usdMinor
+    select date, type, savingsSource, categoryId, merchantKey, noteKey, currency,
+      amountMinor as enteredMinor, shownMinor as localMinor, amountUsdMinor as usdMinor, 1 as lineCount
     from transactions;
+
+  -- ledger_lines summed by month, kept exact by triggers, so that a report of many years reads few rows.
+  create table monthly_lines (
+    month text, type text, savingsSource text, categoryId text, localMinor integer, usdMinor integer, lineCount integer,
+    primary key (month, type, savingsSource, categoryId)) without rowid;
+  create trigger line_added after insert on transactions begin ${addToMonth('new', 1)} end;
+  create trigger line_removed after delete on transactions begin ${addToMonth('old', -1)} end;
+  create trigger line_changed after update on transactions begin ${addToMonth('old', -1)} ${addToMonth('new', 1)} end;
 
   create table tombstones (kind text, id text, generation integer not null, primary key (kind, id)) without rowid;
 
@@ -76,6 +93,8 @@ const SETTINGS = `
   pragma journal_mode = wal;
   pragma synchronous = full;
   pragma secure_delete = on;
+  -- Otherwise a row that is replaced skips the delete trigger.
+  pragma recursive_triggers = on;
   -- 32 MB holds the main index of 300,000 transactions.
   pragma cache_size = -32000;
   pragma temp_store = memory`;
