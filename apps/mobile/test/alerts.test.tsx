@@ -51,7 +51,7 @@ test('budgets and bills reach the system as notifications, and a tap opens what 
   await see('Rent budget at 90%');
   await tap('Back');
 
-  await tap('Settings', 'tab');
+  await tap('Settings');
   await tap('Bill reminders', 'switch');
   await waitFor(() => expect(system.scheduled.size).toBe(0), PATIENCE);
 });

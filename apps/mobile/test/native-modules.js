@@ -69,3 +69,25 @@ jest.mock('expo-notifications', () => {
     },
   };
 });
+
+jest.mock('expo-file-system', () => {
+  const files = new Map();
+  class Directory {
+    exists = false;
+    create() {}
+  }
+  class File {
+    constructor(_folder, name) {
+      this.uri = `file:///cache/exports/${name}`;
+    }
+    create() {}
+    write(content, { encoding }) {
+      files.set(this.uri, Buffer.from(content, encoding));
+    }
+  }
+  return { files, Directory, File, Paths: {} };
+});
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('react-native-view-shot', () => ({
+  captureRef: jest.fn(async () => Buffer.from('a picture').toString('base64')),
+}));

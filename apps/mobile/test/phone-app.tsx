@@ -1,9 +1,11 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { randomUUID } from 'node:crypto';
 import { request } from 'node:http';
 import { join } from 'node:path';
+import { Platform } from 'react-native';
 
 /** Jest's phone presets have no working fetch, so this one goes to the real server through Node. */
 function nodeFetch(url, { method, headers, body }) {
@@ -57,4 +59,13 @@ export async function startInJapan() {
   await tap(/^Japan/, 'radio');
   await tap('Start tracking');
   await see('1 USD = 150 JPY · today');
+}
+
+/** Sets the date in the system's picker, whichever platform's it is. */
+export async function pickDate(day) {
+  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
+  if (Platform.OS === 'android') await tap(/^Date:/);
+  const picker =
+    Platform.OS === 'android' ? open.mock.lastCall[0] : screen.UNSAFE_getByType(DateTimePicker).props;
+  act(() => picker.onValueChange({}, new Date(`${day}T12:00:00Z`)));
 }

@@ -23,7 +23,8 @@ test('a new user logs an expense, finds it, and opens every other screen', async
   await see('Edit expense');
   await tap('Cancel');
 
-  await tap('Settings', 'tab');
+  await tap('Home', 'tab');
+  await tap('Settings');
   await tap('Categories');
   await tap(/^Groceries/);
   await see('Edit category');

@@ -1,5 +1,6 @@
 import type { Queries, Topic } from '@expat/client';
-import { useIsFocused } from 'expo-router';
+import { useRoute } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 import useSWR, { type SWRConfiguration } from 'swr';
 import { useClient } from './client-context';
@@ -26,7 +27,9 @@ export function useQuery<Data>(
   follows: Following = ['records', 'rates'],
 ): Data | undefined {
   const client = useClient();
-  const isFocused = useIsFocused();
+  const route = useRoute();
+  // The chosen tab counts even under an editor, so that it is already reading when the editor closes.
+  const isCurrent = useNavigationState(({ routes, index }) => routes[index]?.key === route.key);
   // As text, so that a new array with the same topics is no reason to subscribe again.
   const topics = follows.join();
   const isStale = useRef(false);
@@ -34,14 +37,14 @@ export function useQuery<Data>(
 
   useEffect(() => {
     const refresh = () => {
-      isStale.current = !isFocused;
-      if (isFocused) void mutate();
+      isStale.current = !isCurrent;
+      if (isCurrent) void mutate();
     };
     if (isStale.current) refresh();
     return client.subscribe((topic) => {
       if (topics.includes(topic)) refresh();
     });
-  }, [client, isFocused, mutate, topics]);
+  }, [client, isCurrent, mutate, topics]);
 
   if (error) throw error;
   return data;

@@ -87,6 +87,9 @@ export interface TileLook {
   color: string;
 }
 
+/** For the moment between a row's arrival and its category's. */
+export const PLAIN_LOOK: TileLook = { icon: 'shapes', color: 'gray' };
+
 export function tileFill(color: string): string | undefined {
   return FILLS[color] ?? FILLS.gray;
 }

@@ -7,6 +7,8 @@ const SIZES = {
   hero: { local: 'hero', usd: 'body' },
   large: { local: 'title', usd: 'detail' },
   regular: { local: 'headline', usd: 'caption' },
+  small: { local: 'label', usd: 'caption' },
+  tiny: { local: 'tiny', usd: 'tiny' },
 } as const satisfies Record<string, Record<keyof DualAmount, TextVariant>>;
 
 /** More characters than this don't fit a 320-point screen at the hero size. */
@@ -15,7 +17,7 @@ const HERO_CHARACTERS = 11;
 interface Props {
   amount: DualAmount;
   size?: keyof typeof SIZES;
-  align?: 'flex-start' | 'flex-end';
+  align?: 'flex-start' | 'center' | 'flex-end';
   tone?: Tone;
   plus?: boolean;
   /** A word after the USD amount, such as "left". */
@@ -77,6 +79,7 @@ export function Figure({ label, ...props }: Props & { label: string }) {
 
 const styles = StyleSheet.create({
   'flex-start': { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
   'flex-end': { alignItems: 'flex-end' },
   figure: { flexGrow: 1, maxWidth: '100%' },
 });

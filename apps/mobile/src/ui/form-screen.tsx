@@ -31,7 +31,7 @@ interface Props {
 /** A screen outside the tabs: a bar, one scrolling column, and a footer. */
 export function FormScreen({ title, leave = 'back', accessory, footer, failure, children }: Props) {
   const insets = useSafeAreaInsets();
-  const { scrollProps, reveal } = useReveal();
+  const { scrollProps, content, reveal } = useReveal();
   const frame = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -50,12 +50,10 @@ export function FormScreen({ title, leave = 'back', accessory, footer, failure, 
             <View style={styles.accessory}>{accessory}</View>
           </View>
         )}
-        <ScrollView
-          {...scrollProps}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.column, styles.content]}
-        >
-          <RevealContext value={reveal}>{children}</RevealContext>
+        <ScrollView {...scrollProps} keyboardShouldPersistTaps="handled">
+          <View ref={content} style={[styles.column, styles.content]}>
+            <RevealContext value={reveal}>{children}</RevealContext>
+          </View>
         </ScrollView>
         {(footer ?? failure) && (
           <View style={[styles.column, styles.footer]}>

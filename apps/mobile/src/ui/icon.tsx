@@ -5,6 +5,7 @@ import backspace from 'lucide-react-native/icons/delete';
 import bell from 'lucide-react-native/icons/bell';
 import bellOff from 'lucide-react-native/icons/bell-off';
 import calendar from 'lucide-react-native/icons/calendar-clock';
+import chart from 'lucide-react-native/icons/chart-pie';
 import check from 'lucide-react-native/icons/check';
 import clear from 'lucide-react-native/icons/circle-x';
 import close from 'lucide-react-native/icons/x';
@@ -22,8 +23,10 @@ import offline from 'lucide-react-native/icons/cloud-off';
 import pending from 'lucide-react-native/icons/cloud-upload';
 import plus from 'lucide-react-native/icons/plus';
 import refresh from 'lucide-react-native/icons/refresh-cw';
+import report from 'lucide-react-native/icons/file-text';
 import search from 'lucide-react-native/icons/search';
 import settings from 'lucide-react-native/icons/settings';
+import share from 'lucide-react-native/icons/share';
 import show from 'lucide-react-native/icons/eye';
 import synced from 'lucide-react-native/icons/cloud-check';
 import tag from 'lucide-react-native/icons/tag';
@@ -41,6 +44,7 @@ const ICONS = {
   bell,
   bellOff,
   calendar,
+  chart,
   check,
   clear,
   close,
@@ -58,8 +62,10 @@ const ICONS = {
   pending,
   plus,
   refresh,
+  report,
   search,
   settings,
+  share,
   show,
   synced,
   tag,

@@ -10,6 +10,8 @@ export interface Tab {
   name: string;
   title: string;
   icon: IconName;
+  /** Left out of the bottom bar, which has room for five. */
+  isRailOnly?: boolean;
 }
 
 /** A bar along the bottom, or a rail down the side of a wide window. */
@@ -28,26 +30,30 @@ export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & 
         { backgroundColor: colors.surface, borderColor: colors.separator },
       ]}
     >
-      {tabs.map(({ name, title, icon }) => {
-        const isSelected = state.routes[state.index]?.name === name;
-        const tone = isSelected ? 'accent' : 'muted';
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
-            style={
-              isRail ? [styles.railTab, isSelected && { backgroundColor: colors.accentSoft }] : styles.barTab
-            }
-          >
-            <Icon name={icon} size={24} tone={tone} />
-            <Text variant={isRail ? 'headline' : 'tiny'} tone={tone} maxFontSizeMultiplier={1.2}>
-              {title}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {tabs
+        .filter(({ isRailOnly }) => isRail || !isRailOnly)
+        .map(({ name, title, icon }) => {
+          const isSelected = state.routes[state.index]?.name === name;
+          const tone = isSelected ? 'accent' : 'muted';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(name)}
+              style={
+                isRail
+                  ? [styles.railTab, isSelected && { backgroundColor: colors.accentSoft }]
+                  : styles.barTab
+              }
+            >
+              <Icon name={icon} size={24} tone={tone} />
+              <Text variant={isRail ? 'headline' : 'tiny'} tone={tone} maxFontSizeMultiplier={1.2}>
+                {title}
+              </Text>
+            </Touchable>
+          );
+        })}
     </View>
   );
 }

@@ -5,7 +5,9 @@ import type { ScrollView, ScrollViewProps, View } from 'react-native';
 const MARGIN_ABOVE = 120;
 
 interface Reveal {
-  scrollProps: ScrollViewProps & { ref: RefObject<ScrollView | null>; innerViewRef: RefObject<View> };
+  scrollProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
+  /** For the view that holds everything inside the scroller. */
+  content: RefObject<View | null>;
   reveal: (view: View) => void;
 }
 
@@ -29,9 +31,9 @@ export function useReveal(): Reveal {
 
   return {
     reveal,
+    content,
     scrollProps: {
       ref: scroll,
-      innerViewRef: content as RefObject<View>,
       scrollEventThrottle: 100,
       onScroll: (event) => (viewport.current.top = event.nativeEvent.contentOffset.y),
       onLayout: (event) => (viewport.current.height = event.nativeEvent.layout.height),

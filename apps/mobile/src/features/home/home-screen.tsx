@@ -2,11 +2,12 @@ import { daysOf, formatMonthName, monthOf } from '@expat/core';
 import { router } from 'expo-router';
 import { useLedger } from '@/data/ledger-context';
 import { useQuery } from '@/data/use-query';
-import { Button } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { Columns } from '@/ui/columns';
 import { EmptyState } from '@/ui/empty-state';
 import { Group, TILE_INSET } from '@/ui/group';
 import { TabScreen } from '@/ui/tab-screen';
+import { useIsWide } from '@/ui/theme';
 import { AlertsButton } from '../alerts/alerts-screen';
 import { RepricingNotice } from '../rates/repricing-screen';
 import { SyncNotices } from '../sync/sync-notices';
@@ -29,13 +30,21 @@ export function HomeScreen() {
     ]);
     return { totals, recent };
   });
+  const isWide = useIsWide();
   const cards = useComingUpCards();
   const isEmpty = home?.recent.length === 0 && !isLoading;
 
   return (
     <TabScreen
       title={formatMonthName(month)}
-      accessory={<AlertsButton />}
+      accessory={
+        <>
+          <AlertsButton />
+          {!isWide && (
+            <IconButton label="Settings" icon="settings" onPress={() => router.navigate('/settings')} />
+          )}
+        </>
+      }
       floating={!isEmpty && <AddButton />}
     >
       <SyncNotices />

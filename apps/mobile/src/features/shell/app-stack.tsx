@@ -15,6 +15,7 @@ const PAGES = [
   'alerts',
   'bill/[id]',
   'categories',
+  'reports',
   'residence',
   'targets',
   'delete-account',

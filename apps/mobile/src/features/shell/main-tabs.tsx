@@ -7,7 +7,8 @@ const TABS: Tab[] = [
   { name: 'transactions', title: 'Transactions', icon: 'list' },
   { name: 'budgets', title: 'Budgets', icon: 'gauge' },
   { name: 'bills', title: 'Bills', icon: 'calendar' },
-  { name: 'settings', title: 'Settings', icon: 'settings' },
+  { name: 'insights', title: 'Insights', icon: 'chart' },
+  { name: 'settings', title: 'Settings', icon: 'settings', isRailOnly: true },
 ];
 
 export function MainTabs() {

@@ -3,7 +3,7 @@ import { enteredAmount, formatMoney, formatRelativeDay } from '@expat/core';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useCategory, useLedger } from '@/data/ledger-context';
-import { CategoryTile } from '@/ui/category-tile';
+import { CategoryTile, PLAIN_LOOK } from '@/ui/category-tile';
 import { DualAmountText } from '@/ui/dual-amount';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
@@ -12,8 +12,6 @@ import { SyncMarker } from '../sync/sync-marker';
 import { TYPE_LABELS } from './type-labels';
 
 const SAVINGS_LOOK = { icon: 'piggy', color: 'teal' };
-/** For the moment between a row's arrival and its category's. */
-const PLAIN_LOOK = { icon: 'shapes', color: 'gray' };
 const SAVINGS_DETAILS = { income: 'Set aside', elsewhere: 'Saved from elsewhere' };
 
 function transactionTitle(transaction: TransactionView, category: CategoryView | undefined): string {

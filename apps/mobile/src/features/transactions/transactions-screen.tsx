@@ -1,5 +1,5 @@
 import type { TransactionFilter } from '@expat/client';
-import { daysOf, formatCount, formatMonthName, monthOf, type Totals } from '@expat/core';
+import { daysOf, formatCount, formatMonthName, monthOf, TOTAL_LABELS, type Totals } from '@expat/core';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLedger } from '@/data/ledger-context';
@@ -44,14 +44,6 @@ function useMatches(filter: TransactionFilter) {
   return { matches, items, filterKey, loadMore };
 }
 
-const TOTAL_LABELS = {
-  spent: 'Spent',
-  income: 'Income',
-  saved: 'Saved',
-  setAside: 'Set aside',
-  savedElsewhere: 'Saved from elsewhere',
-};
-
 /** Saved is what is left of a whole month, so it means nothing for a part of one. */
 function totalsToShow({ type, categoryId, search }: TransactionFilter): (keyof Totals)[] {
   if (type === 'savings') return ['setAside', 'savedElsewhere'];
@@ -71,10 +63,10 @@ function TotalsStrip({ totals, names }: { totals: Totals; names: (keyof Totals)[
 export function TransactionsScreen() {
   const { today } = useLedger();
   const [filter, setFilter] = useListFilter();
-  const [typed, setTyped] = useSearchText();
+  const { text: typed, isWithinMonth, setText: setTyped } = useSearchText();
   const { month, type, categoryId } = filter;
   const search = typed.trim() || undefined;
-  const days = search ? undefined : daysOf(month);
+  const days = search && !isWithinMonth ? undefined : daysOf(month);
   const { matches, items, filterKey, loadMore } = useMatches({ days, type, categoryId, search });
   const span = useQuery(['date-span'], (queries) => queries.dateSpan());
   const isLoading = useIsLoadingHistory(days?.from);
@@ -92,7 +84,7 @@ export function TransactionsScreen() {
       <FilterChips filter={filter} onChange={setFilter} />
       <SyncNotices />
       <Group>
-        {search ? (
+        {!days ? (
           <Row
             title="All months"
             value={matches && !isLoading ? formatCount(matches.count, 'result') : undefined}

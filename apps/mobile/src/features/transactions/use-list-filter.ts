@@ -10,17 +10,22 @@ export interface ListFilter {
 }
 
 /** Opens the Transactions tab on just these. `opened` tells it to drop a search left over from before. */
-export function showTransactions(filter: Pick<ListFilter, 'month' | 'categoryId'>): void {
+export function showTransactions(filter: Partial<ListFilter> & { search?: string }): void {
   const href = { pathname: '/transactions', params: { ...filter, opened: Date.now() } };
   if (router.canDismiss()) router.dismissTo(href);
   else router.navigate(href);
 }
 
-/** The search text, which a link to the list clears. */
-export function useSearchText(): [string, (text: string) => void] {
-  const { opened } = useLocalSearchParams<{ opened?: string }>();
-  const [search, setSearch] = useState({ opened, text: '' });
-  return [search.opened === opened ? search.text : '', (text) => setSearch({ opened, text })];
+/** The search text. A link to the list replaces it, and a search from a link keeps to the link's month until it is edited. */
+export function useSearchText(): { text: string; isWithinMonth: boolean; setText: (text: string) => void } {
+  const { opened, search = '' } = useLocalSearchParams<{ opened?: string; search?: string }>();
+  const [typed, setTyped] = useState<{ opened?: string; text: string }>();
+  const isTyped = typed !== undefined && typed.opened === opened;
+  return {
+    text: isTyped ? typed.text : search,
+    isWithinMonth: !isTyped,
+    setText: (text) => setTyped({ opened, text }),
+  };
 }
 
 /** The month and filters live in the address, so that other screens can link to them and a reload keeps them. */

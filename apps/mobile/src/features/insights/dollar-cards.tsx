@@ -1,0 +1,95 @@
+import type { Insights } from '@expat/client';
+import {
+  formatCompact,
+  formatCount,
+  formatMoney,
+  formatMonth,
+  formatRate,
+  formatShortDay,
+  formatShortMonth,
+  type PaycheckHistory,
+} from '@expat/core';
+import { useLedger } from '@/data/ledger-context';
+import { AmountTable } from '@/ui/amount-table';
+import { Chart, CHART_FONT } from '@/ui/chart';
+import { Row } from '@/ui/row';
+import { useColors } from '@/ui/theme';
+import { InsightCard } from './insight-card';
+
+function WorthChart({ worth }: Pick<PaycheckHistory, 'worth'>) {
+  const colors = useColors();
+  const text = { fontFamily: CHART_FONT, fontSize: 11, color: colors.muted };
+  // Only the highest and the lowest get a figure, each on the side away from the line.
+  const values = worth.map(({ local }) => local.minor);
+  const [highest, lowest] = [values.lastIndexOf(Math.max(...values)), values.indexOf(Math.min(...values))];
+  const data = worth.map(({ local }, index) => ({
+    value: local.minor,
+    label: {
+      ...text,
+      color: colors.text,
+      show: index === highest || index === lowest,
+      position: index === highest ? 'top' : 'bottom',
+      formatter: formatCompact(local),
+    },
+  }));
+  const option = {
+    grid: { left: 12, right: 12, top: 20, bottom: 22, outerBoundsMode: 'none' },
+    xAxis: {
+      type: 'category',
+      data: worth.map(({ month }) => formatShortMonth(month)),
+      axisLabel: { ...text, interval: 1 },
+      axisTick: { show: false },
+      axisLine: { lineStyle: { color: colors.separator } },
+    },
+    yAxis: { type: 'value', scale: true, show: false, boundaryGap: ['25%', '5%'] },
+    series: [
+      {
+        type: 'line',
+        silent: true,
+        symbol: 'circle',
+        showAllSymbol: true,
+        itemStyle: { color: colors.accent },
+        data,
+      },
+    ],
+  };
+  return <Chart option={option} height={150} />;
+}
+
+export function PaycheckCard({ paycheck: { pay, worth, rate } }: { paycheck: PaycheckHistory }) {
+  const { profile, today } = useLedger();
+  const [first, last] = [worth[0], worth.at(-1)];
+  if (!first || !last) return null;
+  const plain = (rateE8: number) => formatRate(rateE8, profile.localCurrency).replace('1 USD = ', '');
+  const percent = ((100 * (rate.nowE8 - rate.averageE8)) / rate.averageE8).toFixed(1);
+  const standing =
+    Number(percent) === 0 ? 'at' : `${percent.replace('-', '')}% ${Number(percent) > 0 ? 'above' : 'below'}`;
+  const then = first === last ? '' : `, against ${formatMoney(first.local)} in ${formatMonth(first.month)}`;
+  return (
+    <InsightCard
+      title="Your paycheck here"
+      sentence={`${formatMoney(pay)} a month is ${formatMoney(last.local)} now${then}. The dollar is ${standing} its average for the past year.`}
+      picture={<WorthChart worth={worth} />}
+    >
+      <Row title={`A dollar on ${formatShortDay(rate.date, today)}`} value={plain(rate.nowE8)} />
+      <Row title="Year's high" value={plain(rate.highE8)} />
+      <Row title="Year's low" value={plain(rate.lowE8)} />
+    </InsightCard>
+  );
+}
+
+export function DollarMovesCard({ monthCount, moves }: Insights['dollarMoves']) {
+  const rows = moves.map(({ percent, cost, saved }) => ({
+    name: percent === 0 ? 'Today' : `${percent > 0 ? 'Up' : 'Down'} ${Math.abs(percent)}%`,
+    amounts: [cost, saved],
+  }));
+  return (
+    <InsightCard
+      title="If the dollar moves"
+      sentence={`What a typical month would cost and leave you, going by your last ${formatCount(monthCount, 'finished month')}.`}
+      footer="This is arithmetic, not a forecast."
+    >
+      <AmountTable headings={['Dollar', 'Cost', 'Saved']} rows={rows} />
+    </InsightCard>
+  );
+}

@@ -1,0 +1,53 @@
+import type { Queries } from '@expat/client';
+import { periodDays, type Report } from '@expat/core';
+import type { View } from 'react-native';
+import type { SharedFile } from '@/platform/share-file';
+
+interface Source {
+  report: Report;
+  view: View;
+  queries: Queries;
+}
+
+export interface ReportFormat {
+  label: string;
+  detail: string;
+  make: (source: Source) => Promise<SharedFile>;
+}
+
+function fileName({ period: { length, month } }: Report, ending: string): string {
+  return `expat-money-${length === 'year' ? month.slice(0, 4) : month}-${ending}`;
+}
+
+/** The libraries are fetched only when someone exports. */
+export const REPORT_FORMATS: ReportFormat[] = [
+  {
+    label: 'Image',
+    detail: 'The whole report as a picture',
+    async make({ report, view }) {
+      const { captureRef } = await import('react-native-view-shot');
+      // Only this way of drawing gets the parts of a view that are off an iPhone's screen.
+      const content = await captureRef(view, { format: 'png', result: 'base64', useRenderInContext: true });
+      return { name: fileName(report, 'report.png'), mimeType: 'image/png', content };
+    },
+  },
+  {
+    label: 'Summary CSV',
+    detail: 'Totals and categories, for a spreadsheet',
+    async make({ report }) {
+      const { summaryCsv } = await import('@expat/core/csv');
+      return { name: fileName(report, 'summary.csv'), mimeType: 'text/csv', content: summaryCsv(report) };
+    },
+  },
+  {
+    label: 'Transactions CSV',
+    detail: 'Every transaction, with its rate and rate date',
+    async make({ report, queries }) {
+      const { transactionsCsv } = await import('@expat/core/csv');
+      const rows = await queries.transactions({ days: periodDays(report.period) }, Number.MAX_SAFE_INTEGER);
+      const names = new Map((await queries.categories()).map(({ id, name }) => [id, name]));
+      const content = transactionsCsv(rows.reverse(), names, report.totals.spent.local.currency);
+      return { name: fileName(report, 'transactions.csv'), mimeType: 'text/csv', content };
+    },
+  },
+];

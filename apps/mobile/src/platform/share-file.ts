@@ -1,0 +1,22 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+export interface SharedFile {
+  name: string;
+  mimeType: 'text/csv' | 'image/png';
+  /** Text for a CSV, and base64 for a picture. */
+  content: string;
+}
+
+const UTIS = { 'text/csv': 'public.comma-separated-values-text', 'image/png': 'public.png' };
+
+/** Opens the share sheet. Only the latest export is kept, since the receiving app may read it after the sheet closes. */
+export async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
+  const folder = new Directory(Paths.cache, 'exports');
+  if (folder.exists) folder.delete();
+  folder.create();
+  const file = new File(folder, name);
+  file.create();
+  file.write(content, { encoding: mimeType === 'image/png' ? 'base64' : 'utf8' });
+  await shareAsync(file.uri, { mimeType, UTI: UTIS[mimeType], dialogTitle: name });
+}
