@@ -1,4 +1,5 @@
 import { day, expect, LAST_RATE_DAY, test } from './support/fixtures';
+import { exportReport, pictureFacts } from './support/exports';
 import { allowNotifications, setClock } from './support/notifications';
 
 test('check 01: a new account in Japan starts with zero totals in yen and dollars', async ({ app }) => {
@@ -139,6 +140,55 @@ test('check 10: offline, the rate says which day it is from, and amounts still c
   await app.openEditor();
   await app.fillEditor({ amount: '1500' });
   await expect(app.figure('equivalent')).toContainText('¥1,500 = $10.00');
+});
+
+test("check 11: March's report matches the Transactions tab, and its exports open the share sheet", async ({
+  ownServer,
+  newDevice,
+}) => {
+  const server = await ownServer({
+    '2026-03-02': { JPY: 150 },
+    '2026-03-10': { JPY: 160 },
+    [LAST_RATE_DAY]: { JPY: 150 },
+  });
+  const app = await newDevice(server.url);
+  await app.start();
+  await app.add({ type: 'Income', amount: '2000', category: 'Salary', date: '2026-03-02' });
+  await app.add({ amount: '3000', merchant: 'ローソン', note: '=2+3', date: '2026-03-02' });
+  await app.add({ amount: '1600', category: 'Dining', date: '2026-03-10' });
+  await app.add({ type: 'Savings', amount: '8000', category: 'From elsewhere', date: '2026-03-10' });
+  await app.add({ amount: '99999' });
+  const totals = { income: '¥300,000$2,000.00', spent: '¥4,600$30.00', saved: '¥303,400$2,020.00' };
+
+  await app.openTab('Transactions');
+  await app.pick('Month', 'March 2026');
+  for (const [name, text] of Object.entries(totals))
+    await expect(app.figure(`list-${name}`)).toHaveText(text);
+  await app.openTab('Insights');
+  await app.button('Reports').click();
+  await app.pick('Month', 'March 2026');
+  for (const [name, text] of Object.entries(totals))
+    await expect(app.figure(`report-${name}`)).toHaveText(text);
+
+  const summary = await exportReport(app, 'Summary CSV', 'share');
+  expect(summary.name).toBe('expat-money-2026-03-summary.csv');
+  expect(summary.bytes.toString().split('\r\n')).toEqual(
+    expect.arrayContaining([
+      '2026-03,Total,Spent,4600,30.00',
+      '2026-03,Total,Saved,303400,2020.00',
+      '2026-03,Spending,Dining,1600,10.00',
+    ]),
+  );
+  const lines = (await exportReport(app, 'Transactions CSV', 'download')).bytes.toString().split('\r\n');
+  expect([lines.length, lines[0][0]]).toEqual([6, '\ufeff']);
+  expect(lines[2]).toBe(
+    "2026-03-02,Expense,Groceries,ローソン,'=2+3,3000,JPY,3000,20.00,150,150,JPY,2026-03-02",
+  );
+
+  const { width, height } = await app.figure('report').boundingBox();
+  const picture = await pictureFacts(app, (await exportReport(app, 'Image', 'share')).bytes);
+  expect([picture.width, Math.abs(picture.height - height) < 2]).toEqual([width, true]);
+  expect(Math.min(...picture.inkByQuarter)).toBeGreaterThan(200);
 });
 
 test('check 12: deleting the account signs out, and signing in again starts from nothing', async ({

@@ -92,3 +92,11 @@ test('an edit shows at once, and the editor opens on the edited values', async (
   await app.row('Aoba Market').click();
   await expect(app.field('Amount')).toHaveValue('4500');
 });
+
+test('on a small phone, an error that is out of sight is scrolled into view', async ({ app }) => {
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.openEditor();
+  await app.fillEditor({ amount: '500' });
+  await app.button('Save').click();
+  await expect(app.screen.getByRole('alert')).toBeInViewport({ ratio: 0.9 });
+});

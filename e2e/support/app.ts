@@ -62,7 +62,9 @@ export class App {
   }
 
   async openTab(name: string): Promise<void> {
-    await this.page.getByRole('tab', { name }).click();
+    // On a phone, Settings is reached from Home.
+    await this.page.getByRole('tab', { name: name === 'Settings' ? 'Home' : name }).click();
+    if (name === 'Settings') await this.button(name).click();
   }
 
   async openSetting(name: string): Promise<void> {

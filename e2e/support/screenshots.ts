@@ -31,8 +31,10 @@ try {
   await shoot('budgets');
 
   await page.emulateMedia({ colorScheme: 'dark' });
-  await app.openTab('Transactions');
-  await shoot('transactions-dark');
+  await app.openTab('Insights');
+  await app.button('Previous month').click();
+  await app.figure('chart').locator('svg').first().waitFor();
+  await shoot('insights-dark');
 } finally {
   await browser.close();
   await demo.stop();
