@@ -95,6 +95,12 @@ export interface Summary {
   totals: Totals;
 }
 
+/** The newest matches, the totals of their days, and the summary of all that match. */
+export interface LedgerPage extends Summary {
+  rows: TransactionView[];
+  days: { date: Day; totals: Totals }[];
+}
+
 /** A merchant with what its latest transaction had. */
 export interface KnownMerchant {
   name: string;
@@ -121,8 +127,7 @@ export interface Queries {
   /** Newest first: by date, then by when they were entered. */
   transactions(filter: TransactionFilter, limit: number): Promise<TransactionView[]>;
   summary(filter: TransactionFilter): Promise<Summary>;
-  /** Totals for each day that has a match. */
-  dailyTotals(filter: TransactionFilter): Promise<{ date: Day; totals: Totals }[]>;
+  ledgerPage(filter: TransactionFilter, limit: number): Promise<LedgerPage>;
   /** The first and last dates of any transaction, or null if there is none. */
   dateSpan(): Promise<DayRange | null>;
   /**

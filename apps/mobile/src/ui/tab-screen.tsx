@@ -53,7 +53,7 @@ export function TabScreen({ title, accessory, floating, children }: Props) {
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  column: { width: '100%', maxWidth: width.page, alignSelf: 'center', paddingHorizontal: space.md },
+  column: { width: '100%', maxWidth: width.page, marginHorizontal: 'auto', paddingHorizontal: space.md },
   content: { gap: space.md, paddingBottom: FLOATING_CLEARANCE },
   header: { flexDirection: 'row', alignItems: 'center', paddingTop: space.md },
   title: { flex: 1 },

@@ -85,7 +85,10 @@ test('Home, Transactions, Budgets, Insights, Reports and the CSVs agree to the m
           await queries.insights('2027-03'),
           await queries.comparison('2027-03', 'last-month'),
         ];
-        const [days, summaryRows] = [await queries.dailyTotals({ days: MARCH }), parse(summaryCsv(report))];
+        const [days, summaryRows] = [
+          (await queries.ledgerPage({ days: MARCH }, 100)).days,
+          parse(summaryCsv(report)),
+        ];
         for (const [name, figures] of Object.entries(expected)) {
           const wholes = [
             (await queries.summary({ days: MARCH })).totals,

@@ -29,7 +29,10 @@ test('three rows of ¥100 at 150 are $0.67 each and $2.01 together, by day too',
   for (let count = 0; count < 3; count++) await phone.add({ amount: '100' });
   expect((await phone.queries.transactions({}, 9)).map(({ shown }) => shown.usd.minor)).toEqual([67, 67, 67]);
   expect(await phone.spent()).toEqual([300, 201]);
-  expect((await phone.queries.dailyTotals({}))[0].totals.spent.usd.minor).toBe(201);
+  for (const limit of [2, 9]) {
+    const { days, totals } = await phone.queries.ledgerPage({}, limit);
+    expect([days[0].totals.spent.usd.minor, totals.spent.usd.minor]).toEqual([201, 201]);
+  }
 });
 
 test('a row saved at 00:30 on 1 April in Tokyo is in April in Mexico City too', async () => {

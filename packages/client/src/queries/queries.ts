@@ -8,10 +8,11 @@ import { readBills } from './bills';
 import { readBudgets, readSuggestedLimit } from './budgets';
 import { conditionOf, paymentsIn } from './filter';
 import { readComparison, readInsights } from './insights';
+import { readLedgerPage } from './ledger-page';
 import { readAll, readCategories, readProfile, readRefusals } from './records';
 import { readByCategory, readReport } from './reports';
 import { readRepricingOffer } from './repricing';
-import { readDailyTotals, readSummary } from './totals';
+import { readSummary } from './totals';
 import { readDateSpan, readMerchants, readTransactions } from './transactions';
 
 export function queriesOver({ read }: Store, ratesLoaded: () => Promise<void>, today: () => Day): Queries {
@@ -25,7 +26,7 @@ export function queriesOver({ read }: Store, ratesLoaded: () => Promise<void>, t
       ),
     transactions: (filter, limit) => read((reader) => readTransactions(reader, conditionOf(filter), limit)),
     summary: (filter) => read((reader) => readSummary(reader, filter)),
-    dailyTotals: (filter) => read((reader) => readDailyTotals(reader, filter)),
+    ledgerPage: (filter, limit) => read((reader) => readLedgerPage(reader, filter, limit)),
     dateSpan: () => read(readDateSpan),
     merchants: (type, text, limit) => read((reader) => readMerchants(reader, type, text, limit)),
     latestSnapshot: (currency, day) => readRates((reader) => latestSnapshot(reader, currency, day)),

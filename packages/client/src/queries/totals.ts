@@ -6,7 +6,6 @@ import {
   totalsOf,
   type Currency,
   type CurrencySum,
-  type Day,
   type DayRange,
   type LedgerSum,
   type Month,
@@ -25,7 +24,6 @@ import { readTransactions } from './transactions';
 
 const GROUPS = {
   nothing: "''",
-  date: 'date',
   month: 'substr(date, 1, 7)',
   category: 'categoryId',
   merchant: 'merchantKey',
@@ -110,16 +108,6 @@ export async function readSummary(reader: Reader, filter: TransactionFilter): Pr
       totals: totalsOf([], await shownCurrency(reader)),
     }
   );
-}
-
-export async function readDailyTotals(
-  reader: Reader,
-  filter: TransactionFilter,
-): Promise<{ date: Day; totals: Totals }[]> {
-  return [...(await summariesBy(reader, 'date', filter))].map(([date, { totals }]) => ({
-    date: date as Day,
-    totals,
-  }));
 }
 
 /** Empty months too. */

@@ -28,15 +28,9 @@ function useMatches(filter: TransactionFilter) {
   const filterKey = JSON.stringify(filter);
   const [paging, setPaging] = useState({ filterKey, limit: FIRST_PAGE });
   const limit = paging.filterKey === filterKey ? paging.limit : FIRST_PAGE;
-  const matches = useQuery(['transactions', filterKey, limit], async (queries) => {
-    const [rows, summary] = await Promise.all([queries.transactions(filter, limit), queries.summary(filter)]);
-    const [newest, oldest] = [rows[0], rows.at(-1)];
-    const days =
-      newest && oldest
-        ? await queries.dailyTotals({ ...filter, days: { from: oldest.date, to: newest.date } })
-        : [];
-    return { rows, days, ...summary };
-  });
+  const matches = useQuery(['transactions', filterKey, limit], (queries) =>
+    queries.ledgerPage(filter, limit),
+  );
   const items = useMemo(() => (matches ? groupByDay(matches.rows, matches.days) : []), [matches]);
   const loadMore = () => {
     if (matches?.rows.length === limit) setPaging({ filterKey, limit: limit * 2 });

@@ -1,0 +1,42 @@
+import { totalsOf, type Day, type Totals } from '@expat/core';
+import type { LedgerPage, TransactionFilter, TransactionView } from '../client-api';
+import { shownCurrency } from '../store/derived';
+import type { Reader } from '../store/store';
+import { conditionOf } from './filter';
+import { readSummary } from './totals';
+import { readTransactions } from './transactions';
+
+/** A search scans the whole index, so whatever the loaded rows can answer isn't asked of SQLite again. */
+export async function readLedgerPage(
+  reader: Reader,
+  filter: TransactionFilter,
+  limit: number,
+): Promise<LedgerPage> {
+  const rows = await readTransactions(reader, conditionOf(filter), limit);
+  const currency = await shownCurrency(reader);
+  const totalsOfRows = (some: readonly TransactionView[]): Totals =>
+    totalsOf(
+      some.map(({ type, savingsSource, shown }) => ({
+        type,
+        savingsSource,
+        localMinor: shown.local.minor,
+        usdMinor: shown.usd.minor,
+      })),
+      currency,
+    );
+
+  const byDay = new Map<Day, TransactionView[]>();
+  for (const row of rows) {
+    if (!byDay.has(row.date)) byDay.set(row.date, []);
+    byDay.get(row.date)?.push(row);
+  }
+  const days = [...byDay].map(([date, ofDay]) => ({ date, totals: totalsOfRows(ofDay) }));
+  const oldest = days.at(-1);
+  if (!oldest || rows.length < limit) return { rows, days, count: rows.length, totals: totalsOfRows(rows) };
+
+  // The limit may have cut the oldest day short.
+  oldest.totals = (
+    await readSummary(reader, { ...filter, days: { from: oldest.date, to: oldest.date } })
+  ).totals;
+  return { rows, days, ...(await readSummary(reader, filter)) };
+}
