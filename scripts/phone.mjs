@@ -17,7 +17,12 @@ const serverUrl = `http://${host}:${process.env.PORT ?? 8080}`;
 await buildServer();
 progress(`The app will use ${serverUrl}, over plain HTTP. Its data is kept apart, in data/phone.`);
 const serverEnv = { HOST: host, DATA_DIR: process.env.DATA_DIR ?? `${ROOT}/data/phone` };
-const appEnv = { APP_VARIANT: 'development', EXPO_PUBLIC_SERVER_URL: serverUrl };
+// With no terminal, Expo would otherwise try to download its dev tools.
+const appEnv = {
+  ...(!process.stdout.isTTY && { EXPO_UNSTABLE_HEADLESS: '1' }),
+  APP_VARIANT: 'development',
+  EXPO_PUBLIC_SERVER_URL: serverUrl,
+};
 const both = [
   run(process.execPath, [SERVER_COMMAND, 'serve', '--allow-plain-http'], {
     env: serverEnv,
